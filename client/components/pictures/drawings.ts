@@ -1,0 +1,6 @@
+import { EMBLEMS } from "./emblems";
+import { OCCASIONS } from "./occasions";
+import { ONBOARDING } from "./onboarding";
+import { TIMES_OF_DAY } from "./timesOfDay";
+
+export const DRAWINGS = { ...TIMES_OF_DAY, ...EMBLEMS, ...OCCASIONS, ...ONBOARDING };
