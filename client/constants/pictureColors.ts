@@ -14,5 +14,4 @@ export const PICTURE_COLORS = {
   kiswahTop: "#46525C",
   kiswah: "#252D34",
   kiswahShade: "#0E1317",
-  white: "#FFFFFF",
 } as const;

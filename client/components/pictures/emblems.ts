@@ -1,7 +1,7 @@
 import { PICTURE_COLORS } from "@/constants/pictureColors";
 import { arch, circle, line, litAndShaded, moon, solid, sparkle } from "./shapes";
 
-const { pine, emerald, jade, bronze, gold, sun, amber, cream } = PICTURE_COLORS;
+const { emerald, jade, bronze, gold, sun, amber, cream } = PICTURE_COLORS;
 const { kiswah, kiswahShade, kiswahTop } = PICTURE_COLORS;
 
 const KAABA_OUTLINE = "M32 6L56 15V48L32 58L8 48V15Z";
@@ -30,14 +30,5 @@ export const EMBLEMS = {
     solid(gold, moon(31, 33, 26)),
     solid(sun, "M29.2 7.1A23.2 23.2 0 1 0 56.2 39.3A21.3 21.3 0 1 1 29.2 7.1Z"),
     solid(jade, sparkle(42, 24, 10.5), sparkle(54, 11, 5)),
-  ],
-  minaret: [
-    solid(gold, moon(32, 4.6, 3.4)),
-    line(gold, 1.2, "M32 8V11"),
-    ...litAndShaded(jade, emerald, "M32 19H26.5V32H32ZM32 36H24.5L23.5 59H32Z"),
-    ...litAndShaded(sun, gold, "M32 10C30 13 24.6 13.6 24.6 18Q24.6 20 26 21H32Z"),
-    ...litAndShaded(sun, gold, "M32 31H20V34.5Q23.5 35.5 24.3 39H32ZM32 58.5H20V62H32Z"),
-    solid(pine, arch(32, 23.5, 4.4, 30.7), arch(32, 45, 7, 58.2)),
-    solid(bronze, ...[24.5, 29.5, 34.5, 39.5].map((x) => circle(x, 33.8, 0.9))),
   ],
 };

@@ -39,7 +39,8 @@ export const OCCASIONS = {
     solid(cream, sparkle(32, 36.5, 9)),
   ],
   sleep: [
-    solid(sun, moon(36, 27, 21)),
+    solid(gold, moon(36, 27, 21)),
+    solid(sun, "M34.5 6.1A18.7 18.7 0 1 0 56.4 32.1A17.2 17.2 0 1 1 34.5 6.1Z"),
     solid(gold, sparkle(47, 17, 7.5)),
     solid(emerald, "M30 57V46A8 8 0 0 1 43 47A5 5 0 0 1 44 57Z"),
     solid(jade, "M12 57A8 8 0 0 1 11 41.1A10.5 10.5 0 0 1 31.5 43A7 7 0 0 1 31 57Z"),

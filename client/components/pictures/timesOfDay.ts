@@ -3,7 +3,7 @@ import { anglesAround, circle, line, moon, rays, type Shape, solid, sparkle } fr
 
 const { night, pine, emerald, jade, mint, gold, sun, amber, sand, cream } = PICTURE_COLORS;
 
-const WINDOW = "M12 61Q8 61 8 57V30C8 15 22 10 32 3C42 10 56 15 56 30V57Q56 61 52 61Z";
+export const WINDOW = "M12 61Q8 61 8 57V30C8 15 22 10 32 3C42 10 56 15 56 30V57Q56 61 52 61Z";
 const DOWN_TO_SILL = "V57Q56 61 52 61H12Q8 61 8 57Z";
 const FAR_HILL = `M8 51C22 51 36 42 56 44${DOWN_TO_SILL}`;
 const NEAR_HILL = `M8 45C24 43 36 55 56 54${DOWN_TO_SILL}`;
@@ -17,9 +17,10 @@ function throughWindow(sky: string, ...view: Shape[]): Shape[] {
 export const TIMES_OF_DAY = {
   fajr: throughWindow(
     pine,
-    solid(emerald, "M8 38C18 25 46 25 56 38V54H8Z"),
-    solid(sand, "M9 48C17 33 47 33 55 48V54H9Z"),
-    solid(cream, sparkle(32, 18.5, 6.5)),
+    solid(emerald, "M8 29H56V54H8Z"),
+    solid(jade, "M8 34.5H56V54H8Z"),
+    solid(sand, "M8 39.5H56V54H8Z"),
+    solid(cream, sparkle(32, 18, 6.5)),
     solid(pine, FAR_HILL),
     solid(night, NEAR_HILL),
   ),
@@ -39,10 +40,11 @@ export const TIMES_OF_DAY = {
   ),
   asr: throughWindow(
     sand,
-    solid(amber, circle(42, 30, 7.5)),
+    solid(amber, circle(21, 28, 7)),
     solid(jade, LEVEL_GROUND),
-    solid(emerald, "M21 50H28C26 56 18 59 10 59C12 55 16 52 21 50Z"),
-    solid(pine, "M24 22C28 29 30 37 30 44Q30 51 24 51Q18 51 18 44C18 37 20 29 24 22Z"),
+    solid(emerald, "M35 50Q39 48.5 44 50Q51 52.5 55 58Q47 57.5 41 55Q36.5 53 35 50Z"),
+    solid(pine, "M35.5 22C39 28 41 34 41 40Q41 46.5 35.5 46.5Q30 46.5 30 40C30 34 32 28 35.5 22Z"),
+    line(pine, 2, "M35.5 46V50"),
   ),
   maghrib: throughWindow(
     amber,
