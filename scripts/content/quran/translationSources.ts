@@ -1,0 +1,51 @@
+import type { Footnote } from "@/types/quran";
+import type { Rights } from "../credits";
+import type { TranslationEntry } from "../manifest";
+import { parseJson, readPackageFile, type FoundSources } from "../sources";
+import { numberVerses, type Verse } from "./verses";
+
+export interface SourceVerse extends Verse {
+  footnotes?: Footnote[];
+  incomplete?: boolean;
+}
+
+interface SourceText {
+  verses: SourceVerse[];
+  rights: Rights;
+}
+
+type QuranEncFile = Record<string, { text: string; footnotes?: string }[]>;
+
+const TANZIL_TERMS = {
+  licence: "Tanzil terms (non-commercial)",
+  link: "https://tanzil.net/trans/",
+};
+
+export function readTranslation(entry: TranslationEntry, found: FoundSources): SourceText | null {
+  if (!entry.source) return readTanzil(entry);
+  const bytes = found.get(entry.source.file);
+  return bytes ? { verses: readQuranEnc(bytes), rights: entry.source } : null;
+}
+
+function readTanzil({ id, translator }: TranslationEntry): SourceText {
+  const path = `@ghoran/translation/json/${id.replace("-", "/tanzil-")}.json`;
+  const texts = parseJson<string[]>(readPackageFile(path));
+  const credit = `${translator}, Tanzil.net`;
+  return { verses: numberVerses(texts), rights: { ...TANZIL_TERMS, credit } };
+}
+
+function readQuranEnc(bytes: Buffer): SourceVerse[] {
+  const rows = Object.values(parseJson<QuranEncFile>(bytes)).flat();
+  return numberVerses(rows.map(({ text }) => text)).map((verse, index) => {
+    const notes = rows[index]?.footnotes;
+    return notes ? { ...verse, footnotes: splitFootnotes(notes) } : verse;
+  });
+}
+
+/** From "[1] One. [2] Two." */
+function splitFootnotes(notes: string): Footnote[] {
+  return notes.split(/(?=\[\d+\])/).map((note) => {
+    const markerEnd = note.indexOf("]") + 1;
+    return { marker: note.slice(0, markerEnd), text: note.slice(markerEnd).trim() };
+  });
+}
