@@ -23,6 +23,8 @@ export type IndexLine = [surah: number, ayah: number, foldedWords: string];
 /** A Hafs verse that a riwaya splits or merges. Later ones run one to one until the next shift. */
 export interface Shift extends AyahRange {
   hafsAyah: number;
+  /** For a split, how many words each ayah but the last has. Warsh and Duri cut 20:86 differently. */
+  cuts?: number[];
 }
 
 export interface NumberingTable {

@@ -1,14 +1,16 @@
 import { readFileSync, statSync } from "node:fs";
-import { listSources, type Manifest, type Source } from "./manifest";
+import { listSources, readManifest, type Manifest, type Source } from "./manifest";
 import { isUpToDate, listFiles, writeOutput } from "./output";
-import { readSources, sha256 } from "./sources";
+import { readSources, sha256, SOURCE_FOLDERS } from "./sources";
 
 /** The project's files that shape the output. The lock file stands for the content packages. */
-export const BUILD_INPUTS = [
+const BUILD_INPUTS = [
   "package-lock.json",
   "scripts/content",
+  "client/data/adhkar",
   "client/data/quranPaths.ts",
   "client/domain/quran/fold.ts",
+  "client/types/adhkar.ts",
 ];
 
 export interface BuildOptions {
@@ -21,6 +23,15 @@ export interface BuildOptions {
 export interface BuildResult {
   rebuilt: boolean;
   missing: Source[];
+}
+
+export function projectBuild(): BuildOptions {
+  return {
+    manifest: readManifest(),
+    sourceFolders: SOURCE_FOLDERS,
+    inputs: BUILD_INPUTS,
+    outputFolder: "assets/generated",
+  };
 }
 
 export async function buildContent(options: BuildOptions): Promise<BuildResult> {

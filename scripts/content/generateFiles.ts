@@ -1,6 +1,7 @@
 import type { Catalog } from "@/types/catalog";
+import { buildAdhkar } from "./adhkar";
 import type { Manifest } from "./manifest";
-import type { Files } from "./output";
+import type { Files, Part } from "./output";
 import { buildRiwayat } from "./quran/riwayat";
 import { buildSurahList } from "./quran/surahList";
 import { buildTranslation } from "./quran/translation";
@@ -21,8 +22,9 @@ export async function generateFiles(manifest: Manifest, found: FoundSources): Pr
   const translations = manifest.translations.flatMap(
     (entry) => buildTranslation(entry, found) ?? [],
   );
+  const adhkar = { files: { "adhkar.jsonl": buildAdhkar() }, credits: [] };
 
-  const parts = [quran, buildSurahList(), ...translations, ...sounds];
+  const parts: Part[] = [quran, buildSurahList(), ...translations, adhkar, ...sounds];
   const files: Files = Object.fromEntries(parts.flatMap((part) => Object.entries(part.files)));
   const catalog: Catalog = {
     sounds: sounds.map(({ sound }) => sound),

@@ -21,7 +21,7 @@ export function plainTranslation(verses: readonly TranslatedVerse[]): string {
     .join(" ");
 }
 
-/** An ayah, its translation and its reference, in characters that any Arabic font draws. */
+/** An ayah, its translation and its reference, without the ornament that only our fonts draw. */
 export function textToCopy(passage: Passage, ayah: AyahRow, reference: string): string {
   const verses = passage.ayahs
     .flatMap((row) => row.translation)

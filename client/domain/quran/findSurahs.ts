@@ -62,10 +62,11 @@ function spellingOf(folded: string): string {
   return withoutArticles(folded).join(" ");
 }
 
-/** Evens out the ways to write a name in Latin letters: Yasin, Ya-Seen and Iassin are one. */
+/** Evens out the ways to write a name in Latin letters: Yasin, Ya-Seen and Yassine are one. */
 function soundOf(folded: string): string {
   return folded
     .replace(/ /g, "")
+    .replace(/ne$/, "n")
     .replace(/ch|x/g, "sh")
     .replace(/[qc]/g, "k")
     .replace(/[ey]/g, "i")

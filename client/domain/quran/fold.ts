@@ -46,6 +46,7 @@ export function fold(text: string): string {
 export function foldMushaf(text: string): string {
   return fold(
     text
+      .normalize("NFD")
       .replace(/\u0649\u0670/g, "\u0649")
       .replace(/\u0648?\u0670/g, "\u0627")
       .replace(/\u06D2/g, "\u064A"),

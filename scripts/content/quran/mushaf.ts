@@ -62,16 +62,17 @@ export function readOtherRiwayat(manifest: Manifest, found: FoundSources): Musha
     const rows = found.get(entry.text.file);
     const font = found.get(entry.font.file);
     if (!rows || !font || !ayahMap) return [];
+    const ayahs = parseJson<ComplexRow[]>(rows).map((row) => ({
+      surah: row.sura_no,
+      ayah: row.aya_no,
+      text: row.aya_text.replace(CLOSING_ORNAMENT, ""),
+      juz: row.jozz,
+      page: Number.parseInt(row.page, 10),
+    }));
     return {
       riwaya: entry.id,
-      ayahs: parseJson<ComplexRow[]>(rows).map((row) => ({
-        surah: row.sura_no,
-        ayah: row.aya_no,
-        text: row.aya_text.replace(CLOSING_ORNAMENT, ""),
-        juz: row.jozz,
-        page: Number.parseInt(row.page, 10),
-      })),
-      shiftsBySurah: readShifts(ayahMap.toString(), entry.id),
+      ayahs,
+      shiftsBySurah: readShifts(ayahMap.toString(), entry.id, ayahs),
       font,
       textRights: entry.text,
       fontRights: entry.font,

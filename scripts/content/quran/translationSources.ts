@@ -1,5 +1,6 @@
 import type { Footnote } from "@/types/quran";
 import type { Rights } from "../credits";
+import { INCOMPLETE_VERSES, mendElHayek } from "../elHayek/mend";
 import type { TranslationEntry } from "../manifest";
 import { parseJson, readPackageFile, type FoundSources } from "../sources";
 import { numberVerses, type Verse } from "./verses";
@@ -31,7 +32,19 @@ function readTanzil({ id, translator }: TranslationEntry): SourceText {
   const path = `@ghoran/translation/json/${id.replace("-", "/tanzil-")}.json`;
   const texts = parseJson<string[]>(readPackageFile(path));
   const credit = `${translator}, Tanzil.net`;
-  return { verses: numberVerses(texts), rights: { ...TANZIL_TERMS, credit } };
+  if (id !== "pt-elhayek")
+    return { verses: numberVerses(texts), rights: { ...TANZIL_TERMS, credit } };
+  return {
+    verses: numberVerses(mendElHayek(texts)).map(markIncomplete),
+    rights: { ...TANZIL_TERMS, credit: `${credit} (with model-made errata)` },
+  };
+}
+
+function markIncomplete(verse: Verse): SourceVerse {
+  const incomplete = INCOMPLETE_VERSES.some(
+    ({ surah, ayah }) => surah === verse.surah && ayah === verse.ayah,
+  );
+  return { ...verse, incomplete };
 }
 
 function readQuranEnc(bytes: Buffer): SourceVerse[] {

@@ -1,0 +1,45 @@
+// Reads one surah's shifts, which say where a riwaya's numbers part from Hafs's.
+import type { AyahGroup, AyahRange } from "@/types/quran";
+import type { Shift } from "@/types/quranFiles";
+
+/** The Hafs verse in which an ayah starts. */
+export function startingVerse(ayah: number, shifts: readonly Shift[]): number {
+  let offset = 0;
+  for (const { hafsAyah, last } of shifts) {
+    if (ayah - offset < hafsAyah) break;
+    if (ayah <= last) return hafsAyah;
+    offset = last - hafsAyah;
+  }
+  return ayah - offset;
+}
+
+/** A Hafs verse's ayahs in two riwayat: part by part if both split it at the same word. */
+export function pairAyahs(
+  hafsAyah: number,
+  fromShifts: readonly Shift[],
+  toShifts: readonly Shift[],
+): AyahGroup[] {
+  const from = locate(hafsAyah, fromShifts);
+  const to = locate(hafsAyah, toShifts);
+  if (!from.cuts || from.cuts.join() !== to.cuts?.join()) {
+    return [{ from: range(from.first, from.last), to: range(to.first, to.last) }];
+  }
+  return Array.from({ length: from.cuts.length + 1 }, (_, part) => ({
+    from: range(from.first + part),
+    to: range(to.first + part),
+  }));
+}
+
+function locate(hafsAyah: number, shifts: readonly Shift[]): Omit<Shift, "hafsAyah"> {
+  let offset = 0;
+  for (const shift of shifts) {
+    if (shift.hafsAyah === hafsAyah) return shift;
+    if (shift.hafsAyah > hafsAyah) break;
+    offset = shift.last - shift.hafsAyah;
+  }
+  return range(hafsAyah + offset);
+}
+
+export function range(first: number, last: number = first): AyahRange {
+  return { first, last };
+}
