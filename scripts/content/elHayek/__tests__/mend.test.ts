@@ -51,8 +51,10 @@ describe("spaces", () => {
     [2, 118, "para a gente"],
     [2, 282, "incapacitado a ditar"],
     [4, 94, "com o intento"],
+    [4, 155, "negarem os versículos"],
     [8, 43, "se te tivesse"],
     [17, 1, "e levando-o"],
+    [18, 65, "com um dos"],
   ])("parts a join that spells a real word in %i:%i", (surah, ayah, words) => {
     expect(after(surah, ayah)).toContain(words);
   });
