@@ -49,7 +49,6 @@ export function createFakeCompass(earthField: () => Field): FakeCompass {
   const listeners = new Set<(sample: CompassSample) => void>();
   const pose = { ...AT_REST };
   let clock = 0;
-  const sample = (): CompassSample => ({ ...sensorVectors(pose, earthField()), seconds: clock });
 
   const compass: FakeCompass = {
     hasMagnetometer: true,
@@ -57,13 +56,14 @@ export function createFakeCompass(earthField: () => Field): FakeCompass {
     isAvailable: async () => compass.hasMagnetometer,
     watch(onSample) {
       listeners.add(onSample);
-      onSample(sample());
+      compass.hold({});
       return () => listeners.delete(onSample);
     },
     hold(change, seconds = 5) {
       Object.assign(pose, change);
       clock += seconds;
-      listeners.forEach((listener) => listener(sample()));
+      const sample = { ...sensorVectors(pose, earthField()), seconds: clock };
+      listeners.forEach((listener) => listener(sample));
     },
     listenerCount: () => listeners.size,
   };

@@ -17,9 +17,18 @@ export interface EarthField {
 const EARLIEST = Date.UTC(MODEL_EPOCH, 0);
 const LATEST = Date.UTC(MODEL_VALID_UNTIL + 5, 0);
 
-/** The field at sea level by the World Magnetic Model 2025. */
-export function earthFieldAt({ latitude, longitude }: Coordinates, when: Date): EarthField {
+/** The field by the World Magnetic Model 2025. */
+export function earthFieldAt(
+  { latitude, longitude }: Coordinates,
+  when: Date,
+  altitudeKm: number = 0,
+): EarthField {
   const modelDate = new Date(Math.min(Math.max(when.getTime(), EARLIEST), LATEST));
-  const { declination, inclination, f, h } = magneticField(latitude, longitude, 0, modelDate);
+  const { declination, inclination, f, h } = magneticField(
+    latitude,
+    longitude,
+    altitudeKm,
+    modelDate,
+  );
   return { declination, dip: inclination, strength: f / 1000, horizontalStrength: h / 1000 };
 }

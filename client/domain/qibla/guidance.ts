@@ -28,7 +28,7 @@ export function nextGuidance(
   const turn = shortestTurn(reading.heading, bearing);
   const advice = adviceFor(reading, turn, previous?.advice === "aligned");
   // A needle pulled aside by a magnet is no sign that the phone has turned.
-  const hasLeft = reading.isAccurate && reading.isSampleAccurate && Math.abs(turn) > CLEARLY_AWAY;
+  const hasLeft = reading.isAccurate && Math.abs(turn) > CLEARLY_AWAY;
   return {
     advice,
     heading: wholeDegrees(reading.heading),
@@ -40,9 +40,6 @@ export function nextGuidance(
 function adviceFor(reading: Reading, turn: number, wasAligned: boolean): Advice {
   if (!reading.isAccurate) return "calibrate";
   if (!reading.isFlat) return "holdFlat";
-  const isAligned = wasAligned
-    ? Math.abs(turn) <= STAYS_ALIGNED_WITHIN
-    : Math.abs(turn) <= ALIGNED_WITHIN && reading.isSampleAccurate;
-  if (isAligned) return "aligned";
+  if (Math.abs(turn) <= (wasAligned ? STAYS_ALIGNED_WITHIN : ALIGNED_WITHIN)) return "aligned";
   return turn > 0 ? "turnRight" : "turnLeft";
 }

@@ -18,8 +18,6 @@ export interface Reading {
   distortion: number;
   isFlat: boolean;
   isAccurate: boolean;
-  /** Whether the newest sample was accurate by itself. Smoothing notices a magnet a little late. */
-  isSampleAccurate: boolean;
   seconds: number;
 }
 
@@ -41,24 +39,23 @@ export function nextReading(
   const weight = 1 - Math.exp(-elapsed / SMOOTHING_SECONDS);
   const smooth = (from: number, to: number): number => from + weight * (to - from);
 
-  let heading = previous?.heading ?? null;
-  if (measured.magneticHeading !== null) {
-    const trueHeading = measured.magneticHeading + declination;
-    heading ??= trueHeading;
-    heading += weight * shortestTurn(heading, trueHeading);
-  }
   const tilt = smooth(previous?.tilt ?? 0, measured.tilt);
   const distortion = smooth(previous?.distortion ?? 0, sampleDistortion);
+  const isFlat = isWithin(TILT_LIMIT, tilt, previous?.isFlat);
+  const isAccurate = isWithin(DISTORTION_LIMIT, distortion, previous?.isAccurate);
 
-  return {
-    heading,
-    tilt,
-    distortion,
-    isFlat: isWithin(TILT_LIMIT, tilt, previous?.isFlat),
-    isAccurate: isWithin(DISTORTION_LIMIT, distortion, previous?.isAccurate),
-    isSampleAccurate: sampleDistortion <= DISTORTION_LIMIT.warn,
-    seconds: sample.seconds,
-  };
+  // A heading that passes for accurate must owe nothing to distorted samples, or a magnet could
+  // sweep it over the qibla. So they are skipped until the warning shows, and dropped as it clears.
+  const isSkipped = isAccurate && sampleDistortion > DISTORTION_LIMIT.warn;
+  const hasRecovered = isAccurate && !previous?.isAccurate;
+  let heading = previous?.heading ?? null;
+  if (measured.magneticHeading !== null && !isSkipped) {
+    const trueHeading = measured.magneticHeading + declination;
+    heading ??= trueHeading;
+    heading += (hasRecovered ? 1 : weight) * shortestTurn(heading, trueHeading);
+  }
+
+  return { heading, tilt, distortion, isFlat, isAccurate, seconds: sample.seconds };
 }
 
 function isWithin(limit: typeof TILT_LIMIT, value: number, wasWithin: boolean = true): boolean {
