@@ -35,6 +35,8 @@ export interface Palette {
   shadow: string;
 }
 
+export type Tone = Exclude<keyof Palette, "isDark">;
+
 const light: Palette = {
   isDark: false,
   screen: "#F9FAFB",

@@ -1,5 +1,5 @@
 import type { Language } from "./language";
-import type { AyahRange } from "./quran";
+import type { AyahRange, Passage } from "./quran";
 
 /** In the order that the Adhkar tab shows them. */
 export const DHIKR_CATEGORIES = [
@@ -41,6 +41,10 @@ interface DhikrDetails {
 }
 
 export type Dhikr = DhikrDetails & ({ wording: Wording } | { passage: HafsPassage });
+
+/** A dhikr ready to show: a Quranic one comes with its text. */
+export type OpenDhikr = DhikrDetails &
+  ({ wording: Wording } | { passage: HafsPassage; quran: Passage });
 
 export type Adhkar = Record<DhikrCategory, Dhikr[]>;
 

@@ -1,0 +1,86 @@
+import { tzOffset } from "@date-fns/tz/tzOffset";
+import { Coordinates, HighLatitudeRule, PrayerTimes } from "adhan";
+import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
+import type { HijriCalendar } from "@/types/hijri";
+import type { MosqueCalculation } from "@/types/mosque";
+import type { Place } from "@/types/place";
+import { TIMES_OF_DAY, type Madhab, type Method, type Times } from "@/types/prayer";
+import type { CivilDate } from "@/types/time";
+import { addDays, dateParts } from "../civilDate";
+import { RAMADAN } from "../hijri/hijriCalendar";
+import { recordOf } from "../records";
+import { parametersOf } from "./methods";
+
+/** Beyond it, adhan's default rule puts summer Isha at or after the next Fajr. */
+const HIGH_LATITUDE = 48;
+/** Up to it, every method gives ordered times all year. */
+const ESTIMATE_LATITUDE = 62;
+const UMM_AL_QURA_RAMADAN_ISHA_MINUTES = 120;
+const MINUTES_PER_DEGREE = 4;
+
+export interface Calculation {
+  place: Place;
+  method: Method;
+  madhab: Madhab;
+  mosqueCalculation: MosqueCalculation;
+  hijri: HijriCalendar;
+}
+
+export interface CalculatedDay {
+  times: Times;
+  isPolarEstimate: boolean;
+}
+
+/** 1 in Samoa, Tonga and the like, whose calendar runs a day ahead of their longitude. */
+function daysAheadOfSun({ coordinates, timeZone }: Place, year: number): number {
+  const zoneMinutes = tzOffset(timeZone, new Date(Date.UTC(year, 0)));
+  return Math.round((zoneMinutes - coordinates.longitude * MINUTES_PER_DEGREE) / minutesInDay);
+}
+
+function timesAt(latitude: number, date: CivilDate, calculation: Calculation): Times {
+  const { place, method, madhab, mosqueCalculation, hijri } = calculation;
+  const parameters = parametersOf(method, mosqueCalculation);
+  parameters.madhab = madhab;
+  if (Math.abs(latitude) > HIGH_LATITUDE) {
+    parameters.highLatitudeRule = HighLatitudeRule.TwilightAngle;
+  }
+  if (method === "ummAlQura" && hijri.dateOf(date).month === RAMADAN) {
+    parameters.ishaInterval = UMM_AL_QURA_RAMADAN_ISHA_MINUTES;
+  }
+
+  // adhan reads the local year, month and day of its Date.
+  const { year, month, day } = dateParts(date);
+  const localNoon = new Date(year, month - 1, day - daysAheadOfSun(place, year), 12);
+  const coordinates = new Coordinates(latitude, place.coordinates.longitude);
+  const times = new PrayerTimes(coordinates, localNoon, parameters);
+
+  // Stray milliseconds can survive adhan's rounding.
+  return recordOf(TIMES_OF_DAY, (name) => {
+    const minutes = Math.floor(times[name].getTime() / millisecondsInMinute);
+    return new Date(minutes * millisecondsInMinute);
+  });
+}
+
+/** False too when a time is an Invalid Date. */
+function isOrdered({ fajr, sunrise, dhuhr, asr, maghrib, isha }: Times): boolean {
+  return fajr < sunrise && sunrise < dhuhr && dhuhr < asr && asr < maghrib && maghrib < isha;
+}
+
+export function calculateTimes(date: CivilDate, calculation: Calculation): CalculatedDay {
+  const { latitude } = calculation.place.coordinates;
+  const times = timesAt(latitude, date, calculation);
+  if (Math.abs(latitude) <= ESTIMATE_LATITUDE) return { times, isPolarEstimate: false };
+
+  const estimate = (daysLater: number): Times =>
+    timesAt(Math.sign(latitude) * ESTIMATE_LATITUDE, addDays(date, daysLater), calculation);
+
+  // Either neighbouring day may be an estimate, so the real times must fit beside both kinds.
+  const isUsable =
+    isOrdered(times) &&
+    times.fajr > estimate(-1).isha &&
+    times.isha < estimate(1).fajr &&
+    times.isha < timesAt(latitude, addDays(date, 1), calculation).fajr;
+  return isUsable
+    ? { times, isPolarEstimate: false }
+    : { times: estimate(0), isPolarEstimate: true };
+}
