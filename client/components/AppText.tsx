@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { TYPOGRAPHY, type Tone } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  tone?: Tone;
+  centered?: boolean;
+  /** Figures of equal width, for times and counts. */
+  tabular?: boolean;
+}
+
+export function AppText({
+  variant = "body",
+  tone = "text",
+  centered,
+  tabular,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[tone] },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

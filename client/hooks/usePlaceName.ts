@@ -1,0 +1,11 @@
+import { useTranslation } from "react-i18next";
+import { useRuntime } from "@/contexts/RuntimeContext";
+import { useSetting } from "./useSetting";
+import { useTimetable } from "./useTimetable";
+
+/** The place that the times shown are for. */
+export function usePlaceName(): string {
+  const { t } = useTranslation();
+  const city = useRuntime().mosque.city[useSetting("language")];
+  return useTimetable().followsPhone ? t("prayer.yourLocation") : city;
+}

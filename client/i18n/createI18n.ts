@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, and without it i18next silently picks the wrong Arabic plural.
+import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "@formatjs/intl-pluralrules/locale-data/ar.js";
+import "@formatjs/intl-pluralrules/locale-data/en.js";
+import "@formatjs/intl-pluralrules/locale-data/fr.js";
+import "@formatjs/intl-pluralrules/locale-data/pt-PT.js";
+import { createInstance, type i18n as I18n } from "i18next";
+import { LANGUAGE_TAGS } from "./languages";
+import * as ar from "./locales/ar";
+import * as en from "./locales/en";
+import * as fr from "./locales/fr";
+import * as pt from "./locales/pt";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof pt };
+  }
+}
+
+export function createI18n(): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: LANGUAGE_TAGS.pt,
+    fallbackLng: LANGUAGE_TAGS.pt,
+    load: "currentOnly",
+    initAsync: false,
+    interpolation: { escapeValue: false },
+    resources: {
+      [LANGUAGE_TAGS.pt]: { translation: pt },
+      [LANGUAGE_TAGS.en]: { translation: en },
+      [LANGUAGE_TAGS.ar]: { translation: ar },
+      [LANGUAGE_TAGS.fr]: { translation: fr },
+    },
+  });
+  return i18n;
+}

@@ -1,0 +1,53 @@
+import type { TFunction } from "i18next";
+import { dateParts, weekdayOf } from "@/domain/civilDate";
+import type { HijriDate, HijriMonth } from "@/types/hijri";
+import type { CivilDate } from "@/types/time";
+
+// Dates are spelled from our own strings, since a phone's Arabic locale may be on another calendar.
+
+export function formatDate(t: TFunction, date: CivilDate): string {
+  const { year, month, day } = dateParts(date);
+  return t("dates.long", { day, month: t(`dates.months.${month - 1}`), year });
+}
+
+export function formatDateWithWeekday(t: TFunction, date: CivilDate): string {
+  const weekday = t(`dates.weekdays.${weekdayOf(date)}`);
+  return t("dates.withWeekday", { weekday, date: formatDate(t, date) });
+}
+
+export function formatDayAndMonth(t: TFunction, date: CivilDate): string {
+  const { month, day } = dateParts(date);
+  return `${day} ${t(`dates.shortMonths.${month - 1}`)}`;
+}
+
+export function formatShortDate(t: TFunction, date: CivilDate): string {
+  const weekday = t(`dates.shortWeekdays.${weekdayOf(date)}`);
+  return t("dates.withWeekday", { weekday, date: formatDayAndMonth(t, date) });
+}
+
+export function formatMonth(t: TFunction, date: CivilDate): string {
+  const { year, month } = dateParts(date);
+  const text = t("dates.monthAndYear", { month: t(`dates.months.${month - 1}`), year });
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function formatHijriMonth(t: TFunction, { year, month }: HijriMonth): string {
+  return `${t(`dates.hijriMonths.${month - 1}`)} ${year}`;
+}
+
+export function formatHijriDate(t: TFunction, date: HijriDate): string {
+  return `${date.day} ${formatHijriMonth(t, date)}`;
+}
+
+export function formatDuration(t: TFunction, totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return hours > 0
+    ? t("dates.hoursAndMinutes", { hours, minutes })
+    : t("dates.minutes", { minutes });
+}
+
+export function formatSigned(value: number): string {
+  if (value === 0) return "0";
+  return value > 0 ? `+${value}` : `−${-value}`;
+}

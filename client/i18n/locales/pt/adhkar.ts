@@ -1,0 +1,27 @@
+export const adhkar = {
+  categories: {
+    morning: "Manhã",
+    evening: "Entardecer",
+    afterPrayer: "Após a oração",
+    sleep: "Ao deitar",
+    travel: "Viagem",
+    everyday: "Dia a dia",
+  },
+  now: "Agora",
+  progress: "{{finished}} de {{total}} hoje",
+  dailyReset: "As contagens recomeçam todos os dias à meia-noite.",
+  transliteration: "Transliteração",
+  translation: "Tradução",
+  hint: "Toque num cartão para contar",
+  count: "Contar, {{said}} de {{repeat}}",
+  reset: "Reiniciar a contagem",
+  resetAll: "Reiniciar todas as contagens",
+  wasReset: "Contagem reiniciada",
+  undo: "Anular",
+  readAll: "Ler tudo",
+  finished: "Concluiu estes adhkar. Que Allah os aceite.",
+  failed: {
+    title: "Não foi possível abrir os adhkar",
+    text: "As suas contagens continuam guardadas.",
+  },
+};
