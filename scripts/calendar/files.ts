@@ -1,0 +1,30 @@
+import { mkdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { dirname, extname } from "node:path";
+import { Refusal } from "./refusal";
+
+const MAX_MEGABYTES = 10;
+
+export function extensionOf(path: string): string {
+  return extname(path).toLowerCase();
+}
+
+export async function readInput(path: string): Promise<Buffer> {
+  const stats = await stat(path).catch(() => undefined);
+  if (!stats?.isFile()) throw new Refusal(`There is no file at ${path}.`);
+  if (stats.size > MAX_MEGABYTES * 1024 * 1024) {
+    throw new Refusal(`${path} is larger than ${MAX_MEGABYTES} MB.`);
+  }
+  return readFile(path);
+}
+
+/** A run that is cut short leaves the old file whole. */
+export async function writeAtomically(path: string, text: string): Promise<void> {
+  const draft = `${path}.${process.pid}.part`;
+  await mkdir(dirname(path), { recursive: true });
+  try {
+    await writeFile(draft, text, { flush: true });
+    await rename(draft, path);
+  } finally {
+    await rm(draft, { force: true });
+  }
+}

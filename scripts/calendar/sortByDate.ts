@@ -1,0 +1,5 @@
+import type { CivilDate } from "@/types/time";
+
+export function sortByDate<Item extends { date: CivilDate }>(items: readonly Item[]): Item[] {
+  return items.toSorted((a, b) => a.date.localeCompare(b.date));
+}
