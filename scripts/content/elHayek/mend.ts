@@ -6,10 +6,39 @@ import { verseIndex } from "./verseIndex";
 
 const VERSE_COUNT = 6236;
 
-/** Verses that lost clauses. Only the translator could supply the words, so they are not mended. */
+/**
+ * Verses that lost clauses. Only the translator could supply the words, so they are not mended.
+ * The list is model-labelled, by comparison with other translations, and may not be all of them.
+ */
 export const INCOMPLETE_VERSES: readonly { surah: number; ayah: number }[] = [
+  { surah: 2, ayah: 213 },
+  { surah: 2, ayah: 282 },
+  { surah: 4, ayah: 6 },
+  { surah: 4, ayah: 12 },
+  { surah: 5, ayah: 3 },
+  { surah: 5, ayah: 32 },
+  { surah: 6, ayah: 145 },
+  { surah: 8, ayah: 26 },
+  { surah: 9, ayah: 11 },
+  { surah: 10, ayah: 27 },
+  { surah: 10, ayah: 31 },
+  { surah: 17, ayah: 18 },
+  { surah: 24, ayah: 61 },
+  { surah: 28, ayah: 64 },
+  { surah: 33, ayah: 53 },
   { surah: 38, ayah: 59 },
+  { surah: 39, ayah: 6 },
+  { surah: 39, ayah: 7 },
+  { surah: 39, ayah: 21 },
   { surah: 39, ayah: 54 },
+  { surah: 40, ayah: 34 },
+  { surah: 42, ayah: 5 },
+  { surah: 46, ayah: 13 },
+  { surah: 46, ayah: 15 },
+  { surah: 46, ayah: 34 },
+  { surah: 46, ayah: 35 },
+  { surah: 57, ayah: 21 },
+  { surah: 73, ayah: 20 },
 ];
 
 /** Applies errata.txt to Tanzil's copy of El-Hayek's translation and realigns 55:27–32. */
