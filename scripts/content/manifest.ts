@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { z } from "zod";
 import { RIWAYAT } from "@/types/quran";
+import { messageOf } from "./runCommand";
 
 const MANIFEST_PATH = "scripts/content/manifest.json";
 
@@ -9,7 +10,7 @@ const IOS_SOUND_LIMIT_SECONDS = 30;
 
 const text = z.string().min(1);
 
-const sourceSchema = z.object({
+const sourceSchema = z.strictObject({
   /** Its path under a content folder. */
   file: z.string().regex(/^([\w-]+\/)*[\w-]+\.\w+$/, "Use a plain path, such as adhan/ours.mp3"),
   sha256: z.string().regex(/^[0-9a-f]{64}$/, "Use 64 lower-case hexadecimal digits"),
@@ -22,7 +23,10 @@ const sourceSchema = z.object({
 
 const recordingSchema = z.object({
   // The id names an Android resource.
-  id: z.string().regex(/^[a-z][a-z0-9_]*$/, "Use a-z, 0-9 and _, starting with a letter"),
+  id: z
+    .string()
+    .regex(/^[a-z][a-z0-9_]*$/, "Use a-z, 0-9 and _, starting with a letter")
+    .refine((id) => id !== "chime", "The app's own chime has this id"),
   title: z.object({ pt: text, en: text, ar: text, fr: text }),
   fajrOnly: z.boolean(),
   clip: z
@@ -34,7 +38,7 @@ const recordingSchema = z.object({
   source: sourceSchema,
 });
 
-const translationSchema = z.object({
+const translationSchema = z.strictObject({
   id: z.string().regex(/^[a-z]{2}-[a-z]+$/, "Use language-name, such as en-sahih"),
   translator: text,
   /** It repeats one comment for each verse of a run. */
@@ -45,7 +49,9 @@ const translationSchema = z.object({
 
 const manifestSchema = z.object({
   recordings: z.array(recordingSchema).refine(hasUniqueIds, "Two recordings share an id"),
-  riwayat: z.array(z.object({ id: z.enum(RIWAYAT), text: sourceSchema, font: sourceSchema })),
+  riwayat: z.array(
+    z.object({ id: z.enum(RIWAYAT).exclude(["hafs"]), text: sourceSchema, font: sourceSchema }),
+  ),
   ayahMap: sourceSchema,
   translations: z.array(translationSchema).refine(hasUniqueIds, "Two translations share an id"),
 });
@@ -56,7 +62,7 @@ export type TranslationEntry = z.infer<typeof translationSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export function readManifest(file: string = MANIFEST_PATH): Manifest {
-  const result = manifestSchema.safeParse(JSON.parse(readFileSync(file, "utf8")));
+  const result = manifestSchema.safeParse(readJson(file));
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path, message }) => `  ${path.join(".")}: ${message}`);
   throw new Error([`${file} is not valid:`, ...faults].join("\n"));
@@ -70,6 +76,14 @@ export function listSources({ recordings, riwayat, ayahMap, translations }: Mani
     ayahMap,
     ...translations.flatMap(({ source }) => source ?? []),
   ];
+}
+
+function readJson(file: string): unknown {
+  try {
+    return JSON.parse(readFileSync(file, "utf8"));
+  } catch (error) {
+    throw new Error(`${file} can't be read: ${messageOf(error)}`);
+  }
 }
 
 function hasUniqueIds(entries: { id: string }[]): boolean {

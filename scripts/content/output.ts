@@ -9,6 +9,7 @@ import {
 } from "node:fs";
 import { dirname, join } from "node:path";
 import type { Credit } from "@/types/catalog";
+import { sha256 } from "./sources";
 
 /** Contents by path under the output folder. */
 export type Files = Record<string, string | Uint8Array>;
@@ -32,7 +33,7 @@ export function listFiles(folder: string): string[] {
     .sort();
 }
 
-/** Whether the folder holds all that a build from these inputs wrote. */
+/** Whether the folder holds, byte for byte, what a build from these inputs wrote. */
 export function isUpToDate(folder: string, fingerprint: string): boolean {
   const stamp = join(folder, STAMP);
   return existsSync(stamp) && readFileSync(stamp, "utf8") === describe(folder, fingerprint);
@@ -57,5 +58,5 @@ export function writeOutput(folder: string, files: Files, fingerprint: string): 
 
 function describe(folder: string, fingerprint: string): string {
   const built = listFiles(folder).filter((path) => !path.endsWith(STAMP));
-  return [fingerprint, ...built.map((path) => `${path} ${statSync(path).size}`)].join("\n");
+  return [fingerprint, ...built.map((path) => `${path} ${sha256(readFileSync(path))}`)].join("\n");
 }
