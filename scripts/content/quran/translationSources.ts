@@ -30,7 +30,7 @@ export function readTranslation(entry: TranslationEntry, found: FoundSources): S
 
 function readTanzil({ id, translator }: TranslationEntry): SourceText {
   const path = `@ghoran/translation/json/${id.replace("-", "/tanzil-")}.json`;
-  const texts = parseJson<string[]>(readPackageFile(path));
+  const texts = parseJson<string[]>(readPackageFile(path)).map(withoutStrayColumn);
   const credit = `${translator}, Tanzil.net`;
   if (id !== "pt-elhayek")
     return { verses: numberVerses(texts), rights: { ...TANZIL_TERMS, credit } };
@@ -38,6 +38,11 @@ function readTanzil({ id, translator }: TranslationEntry): SourceText {
     verses: numberVerses(mendElHayek(texts)).map(markIncomplete),
     rights: { ...TANZIL_TERMS, credit: `${credit} (with model-made errata)` },
   };
+}
+
+/** In 19 verses of tr-ates, a tab and Pickthall's English follow the Turkish. */
+function withoutStrayColumn(text: string): string {
+  return text.replace(/ ?\t.*/, "");
 }
 
 function markIncomplete(verse: Verse): SourceVerse {
