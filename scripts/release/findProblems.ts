@@ -6,15 +6,18 @@ import type { Manifest } from "../content/manifest";
 const APP_ID = /^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i;
 const PLACEHOLDER_ID = /^(org|com)\.example\./;
 
+const PORTUGUESE_TRANSLATIONS = ["pt-nasr", "pt-elhayek"];
+
 export type Environment = Record<string, string | undefined>;
 
 /** Every reason why this is not fit for the stores. */
 export function findProblems(env: Environment, catalog: Catalog, manifest: Manifest): string[] {
+  const translations = new Set([...PORTUGUESE_TRANSLATIONS, ...idsOf(manifest.translations)]);
   return [
     checkMediaAddress(env.EXPO_PUBLIC_MEDIA_URL),
     checkAppId(env.APP_ID),
     checkBuilt("riwayat", RIWAYAT, catalog.riwayat),
-    checkBuilt("translations", idsOf(manifest.translations), idsOf(catalog.translations)),
+    checkBuilt("translations", [...translations], idsOf(catalog.translations)),
     checkBuilt("adhan recordings", idsOf(manifest.recordings), idsOf(catalog.sounds)),
     manifest.recordings.some(({ fajrOnly }) => !fajrOnly)
       ? null
