@@ -10,10 +10,11 @@ export function startingVerse(ayah: number, shifts: readonly Shift[]): number {
     if (ayah <= last) return hafsAyah;
     offset = last - hafsAyah;
   }
-  return ayah - offset;
+  // Ayah 0, the unnumbered basmala, is Hafs's first verse.
+  return Math.max(1, ayah - offset);
 }
 
-/** A Hafs verse's ayahs in two riwayat: part by part if both split it at the same word. */
+/** A Hafs verse's ayahs in two riwayat: part by part if both split it. */
 export function pairAyahs(
   hafsAyah: number,
   fromShifts: readonly Shift[],
@@ -21,13 +22,21 @@ export function pairAyahs(
 ): AyahGroup[] {
   const from = locate(hafsAyah, fromShifts);
   const to = locate(hafsAyah, toShifts);
-  if (!from.cuts || from.cuts.join() !== to.cuts?.join()) {
+  if (!from.cuts || !to.cuts) {
     return [{ from: range(from.first, from.last), to: range(to.first, to.last) }];
   }
-  return Array.from({ length: from.cuts.length + 1 }, (_, part) => ({
-    from: range(from.first + part),
-    to: range(to.first + part),
+  const fromEnds = runningTotals(from.cuts);
+  const toEnds = runningTotals(to.cuts);
+  const firstWords = [...new Set([0, ...fromEnds, ...toEnds])].sort((one, other) => one - other);
+  return firstWords.map((word) => ({
+    from: range(from.first + fromEnds.filter((end) => end <= word).length),
+    to: range(to.first + toEnds.filter((end) => end <= word).length),
   }));
+}
+
+function runningTotals(counts: readonly number[]): number[] {
+  let total = 0;
+  return counts.map((count) => (total += count));
 }
 
 function locate(hafsAyah: number, shifts: readonly Shift[]): Omit<Shift, "hafsAyah"> {

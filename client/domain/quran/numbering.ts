@@ -57,9 +57,9 @@ export function createNumbering(tables: NumberingTables): Numbering {
     let found: AyahRange | undefined;
     for (let verse = startingVerse(ayah, shifts); verse <= ayahCount(surah, "hafs"); verse++) {
       const pairs = pairAyahs(verse, shifts, shiftsOf(surah, to));
-      const pair = pairs.find(({ from }) => overlap(from, own));
-      if (!pair) break;
-      found = range((found ?? pair.to).first, pair.to.last);
+      const parts = pairs.filter(({ from }) => overlap(from, own));
+      if (parts.length === 0) break;
+      for (const part of parts) found = range((found ?? part.to).first, part.to.last);
     }
     return found ?? own;
   }
