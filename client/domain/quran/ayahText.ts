@@ -15,10 +15,15 @@ export function withOrnament({ text, number }: Pick<AyahRow, "text" | "number">)
 export function plainTranslation(verses: readonly TranslatedVerse[]): string {
   return verses
     .map(({ text, footnotes, incomplete }) => {
-      const words = footnotes.length > 0 ? text.replace(/\s*\[\d+\]/g, "") : text;
+      const words = footnotes.length > 0 ? withoutMarkers(text) : text;
       return incomplete ? `${words} […]` : words;
     })
     .join(" ");
+}
+
+/** Sometimes a marker is all that parts two words. */
+function withoutMarkers(text: string): string {
+  return text.replace(/\s*\[\d+\](\p{L})?/gu, (_, letter?: string) => (letter ? ` ${letter}` : ""));
 }
 
 /** An ayah, its translation and its reference, without the ornament that only our fonts draw. */
