@@ -52,8 +52,10 @@ function keysOf(surah: Surah): NameKeys {
   const name = fold(surah.name);
   const arabicName = fold(surah.arabicName);
   const meanings = Object.values(surah.meaning).map(fold);
+  // Ar-Rahman is also typed Rahman and Alrahman.
+  const variants = ["", "al"].map((article) => name.replace(TRANSLITERATED_ARTICLE, article));
   return {
-    sounds: [name, name.replace(TRANSLITERATED_ARTICLE, "")].map(soundOf),
+    sounds: [name, ...variants].map(soundOf),
     spellings: [arabicName, ...[arabicName, ...meanings].map(spellingOf)],
   };
 }

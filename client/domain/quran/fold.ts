@@ -3,6 +3,8 @@
 /** The mushaf fonts draw ayah numbers on these ligatures, which would decompose into letters. */
 const AYAH_ORNAMENTS = /[\uFC00-\uFD1D]/g;
 const ACCENTS = /[\u0300-\u036F]/g;
+/** Before a waw, a hamza is written on a waw, on a yeh or on the line, as the writer likes. */
+const SEATED_HAMZA_BEFORE_WAW = /[\u0648\u064A]\u064F?\u0654(?=\u0648)/g;
 /** Vowel marks, hamza, the stretching stroke and the mushaf's small signs. */
 const ARABIC_MARKS = /[\u0610-\u061A\u0621\u0640\u064B-\u065F\u0670\u06D6-\u06ED\u08CA-\u08FF]/g;
 const INVISIBLES = /[\u00AD\u061C\u200B-\u200F]/g;
@@ -33,7 +35,9 @@ export function fold(text: string): string {
     .toLowerCase()
     .replace(/и\u0306/g, "й") // a letter of its own in Russian
     .replace(ACCENTS, "")
+    .replace(SEATED_HAMZA_BEFORE_WAW, "")
     .replace(ARABIC_MARKS, "")
+    .replace(/سموات/g, "سماوات") // both spellings of "heavens" are common
     .replace(INVISIBLES, "")
     .replace(FRENCH_ELISION, "$1 ")
     .replace(APOSTROPHES, "")

@@ -46,7 +46,8 @@ export function planSearch(
   });
 
   const isArabic = ARABIC_LETTER.test(phrase);
-  const quran = isArabic ? [mushaf(riwaya), everyday(QURAN_PATHS.plainIndex)] : [];
+  const plain = everyday(QURAN_PATHS.plainIndex);
+  const quran = isArabic ? [mushaf(riwaya), plain, ...withOpenTeh(plain, query)] : [];
   const sharesScript = translation && isArabic === (translation.direction === "rtl");
   const translated = sharesScript ? [everyday(QURAN_PATHS.index(translation.id))] : [];
   // Vowelled text was most likely pasted, perhaps from a riwaya with other words.
@@ -60,6 +61,12 @@ export function planSearch(
     ...asPhrase(others),
     ...inAnyOrder([...quran, ...translated]),
   ];
+}
+
+/** In some verses the Quran ends a word in an open teh, where people type a teh marbuta. */
+function withOpenTeh(target: Target, query: string): Target[] {
+  const phrase = fold(query.replace(/\u0629/g, "\u062A"));
+  return phrase === target.phrase ? [] : [{ ...target, phrase }];
 }
 
 /** As whole words first, then inside longer ones. */

@@ -8,7 +8,7 @@ import type { Manifest } from "../manifest";
 import { toJsonLines, type Files, type Part } from "../output";
 import { parseJson, readPackageFile, type FoundSources } from "../sources";
 import { readHafs, readOtherRiwayat, type Mushaf } from "./mushaf";
-import { bySurah, numberVerses, toSearchIndex } from "./verses";
+import { bySurah, numberVerses, toSearchIndex, type Verse } from "./verses";
 
 const TITLES: Record<Riwaya, Credit["title"]> = {
   hafs: { pt: "Hafs", en: "Hafs", ar: "حفص", fr: "Hafs" },
@@ -55,7 +55,7 @@ export function buildRiwayat(
   for (const mushaf of mushafs) {
     const { riwaya } = mushaf;
     files[QURAN_PATHS.text(riwaya)] = toJsonLines(toSurahLines(mushaf));
-    files[QURAN_PATHS.index(riwaya)] = toSearchIndex(mushaf.ayahs, foldMushaf);
+    files[QURAN_PATHS.index(riwaya)] = toSearchIndex(searchedVerses(mushaf), foldMushaf);
     files[QURAN_PATHS.font(riwaya)] = mushaf.font;
     credits.push(toCredit("text", TITLES[riwaya], mushaf.textRights));
     credits.push(toCredit("font", TITLES[riwaya], mushaf.fontRights));
@@ -66,11 +66,22 @@ export function buildRiwayat(
   return { riwayat: mushafs.map(({ riwaya }) => riwaya), files, credits };
 }
 
-function toSurahLines({ riwaya, ayahs }: Mushaf): SurahLine[] {
-  // Each riwaya spells the basmala its own way, and quotes it in the last four words of 27:30.
+/** Each riwaya spells the basmala its own way, and quotes it in the last four words of 27:30. */
+function basmalaOf({ riwaya, ayahs }: Mushaf): string {
   const quoting = ayahs.find(({ surah, ayah }) => surah === 27 && ayah === 30);
   if (!quoting) throw new Error(`The ${riwaya} text lacks 27:30.`);
-  const basmala = quoting.text.split(" ").slice(-4).join(" ");
+  return quoting.text.split(" ").slice(-4).join(" ");
+}
+
+/** Al-Fatiha's basmala can be found even where it is no ayah. */
+function searchedVerses(mushaf: Mushaf): Verse[] {
+  if (mushaf.riwaya === "hafs") return mushaf.ayahs;
+  return [{ surah: 1, ayah: 0, text: basmalaOf(mushaf) }, ...mushaf.ayahs];
+}
+
+function toSurahLines(mushaf: Mushaf): SurahLine[] {
+  const { riwaya, ayahs } = mushaf;
+  const basmala = basmalaOf(mushaf);
   // At-Tawbah has none, and Hafs counts al-Fatiha's as an ayah.
   const withoutHeading = riwaya === "hafs" ? [1, 9] : [9];
 
