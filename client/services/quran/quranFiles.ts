@@ -20,49 +20,63 @@ export interface QuranFiles {
   open(riwaya: Riwaya, translation: Translation | null): Promise<OpenEdition>;
 }
 
+interface KeptFile {
+  text: string;
+  /** Parses a surah's line the first time that it is asked for. */
+  surah<Line>(surah: number): Line;
+}
+
 export function createQuranFiles(assets: BundledAssets): QuranFiles {
   // A Map keeps insertion order, so its first key is the one unused for longest.
-  const kept = new Map<string, Promise<string>>();
+  const kept = new Map<string, Promise<KeptFile>>();
 
-  async function read(path: string): Promise<string> {
-    const text = kept.get(path) ?? assets.readText(path);
+  async function load(path: string): Promise<KeptFile> {
+    const file = kept.get(path) ?? assets.readText(path).then(toKeptFile);
     kept.delete(path);
-    kept.set(path, text);
+    kept.set(path, file);
     const [oldest] = kept.keys();
     if (oldest && kept.size > FILES_KEPT) kept.delete(oldest);
     try {
-      return await text;
+      return await file;
     } catch (error) {
       kept.delete(path);
       throw error;
     }
   }
 
+  async function read(path: string): Promise<string> {
+    return (await load(path)).text;
+  }
+
   async function open(riwaya: Riwaya, translation: Translation | null): Promise<OpenEdition> {
     const fontFamily = `quran-${riwaya}`;
-    const [text, translated] = await Promise.all([
-      read(QURAN_PATHS.text(riwaya)),
-      translation && read(QURAN_PATHS.translation(translation.id)),
+    const [arabic, translated] = await Promise.all([
+      load(QURAN_PATHS.text(riwaya)),
+      translation && load(QURAN_PATHS.translation(translation.id)),
       assets.loadFont(fontFamily, QURAN_PATHS.font(riwaya)),
     ]);
     return {
       riwaya,
       translation,
       fontFamily,
-      surahLine: surahParser<SurahLine>(text),
-      translationLine: translated === null ? () => null : surahParser<TranslationLine>(translated),
+      surahLine: (surah) => arabic.surah<SurahLine>(surah),
+      translationLine: (surah) => translated && translated.surah<TranslationLine>(surah),
     };
   }
 
   return { read, open };
 }
 
-function surahParser<Line>(file: string): (surah: number) => Line {
-  const lines = file.split("\n");
-  const parsed: Record<number, Line> = {};
-  return (surah) => {
-    const line = lines[surah - 1];
-    if (!line) throw new RangeError(`There is no surah ${surah}.`);
-    return (parsed[surah] ??= JSON.parse(line) as Line);
+function toKeptFile(text: string): KeptFile {
+  let lines: string[] | undefined;
+  const parsed: Record<number, unknown> = {};
+  return {
+    text,
+    surah<Line>(surah: number): Line {
+      lines ??= text.split("\n");
+      const line = lines[surah - 1];
+      if (!line) throw new RangeError(`There is no surah ${surah}.`);
+      return (parsed[surah] ??= JSON.parse(line)) as Line;
+    },
   };
 }
