@@ -9,11 +9,11 @@ export function createCompass(): Compass {
   const isIos = Platform.OS === "ios";
   // At rest iOS reports the pull of gravity, and Android the push that resists it.
   const upSign = isIos ? -1 : 1;
-  // On iOS, Magnetometer answers for motion sensing as a whole, even with no magnetometer.
-  const magnetometerHardware = isIos ? MagnetometerUncalibrated : Magnetometer;
 
   return {
     async isAvailable() {
+      // On iOS, Magnetometer answers for motion sensing as a whole, even with no magnetometer.
+      const magnetometerHardware = isIos ? MagnetometerUncalibrated : Magnetometer;
       return (await magnetometerHardware.isAvailableAsync()) && Accelerometer.isAvailableAsync();
     },
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useRuntime } from "@/contexts/RuntimeContext";
+import { formatPlace } from "@/i18n/format";
 import { useSetting } from "./useSetting";
 import { useTimetable } from "./useTimetable";
 
@@ -7,5 +8,5 @@ import { useTimetable } from "./useTimetable";
 export function usePlaceName(): string {
   const { t } = useTranslation();
   const city = useRuntime().mosque.city[useSetting("language")];
-  return useTimetable().followsPhone ? t("prayer.yourLocation") : city;
+  return formatPlace(t, useTimetable(), city);
 }

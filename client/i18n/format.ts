@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import { dateParts, weekdayOf } from "@/domain/civilDate";
+import type { Timetable } from "@/domain/prayer/timetable";
 import type { HijriDate, HijriMonth } from "@/types/hijri";
 import type { CivilDate } from "@/types/time";
 
@@ -49,5 +50,24 @@ export function formatDuration(t: TFunction, totalMinutes: number): string {
 
 export function formatSigned(value: number): string {
   if (value === 0) return "0";
-  return value > 0 ? `+${value}` : `−${-value}`;
+  // The left-to-right mark keeps the sign before its digits in Arabic.
+  return value > 0 ? `\u200E+${value}` : `\u200E−${-value}`;
+}
+
+/** The place that a timetable's times are for. */
+export function formatPlace(t: TFunction, { followsPhone }: Timetable, city: string): string {
+  return followsPhone ? t("prayer.yourLocation") : city;
+}
+
+/** With Western digits in every language, like the times. iOS ignores Intl's `numberingSystem`. */
+export function formatNumber(t: TFunction, value: number, decimals: number = 0): string {
+  const [whole = "", fraction] = value.toFixed(decimals).split(".");
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, t("common.numbers.group"));
+  return fraction ? grouped + t("common.numbers.decimal") + fraction : grouped;
+}
+
+export function formatBytes(t: TFunction, bytes: number): string {
+  return bytes >= 1e9
+    ? t("common.numbers.gigabytes", { value: formatNumber(t, bytes / 1e9, 2) })
+    : t("common.numbers.megabytes", { value: formatNumber(t, Math.ceil(bytes / 1e5) / 10, 1) });
 }

@@ -25,3 +25,28 @@ export function keepFirstSuccess<Result>(task: () => Promise<Result>): () => Pro
       throw error;
     }));
 }
+
+/** Runs never overlap, and callers that arrive during one share a single run after it. */
+export function rerunWhenFree(task: () => Promise<void>): () => Promise<void> {
+  const enqueue = createQueue();
+  let waiting: Promise<void> | undefined;
+  return () =>
+    (waiting ??= enqueue(() => {
+      waiting = undefined;
+      return task();
+    }));
+}
+
+/** Works through the items a few at a time. */
+export async function forEachAtOnce<Item>(
+  items: readonly Item[],
+  atOnce: number,
+  work: (item: Item) => Promise<void>,
+): Promise<void> {
+  // The workers share one iterator, so each item goes to whichever is free.
+  const remaining = items.values();
+  async function worker(): Promise<void> {
+    for (const item of remaining) await work(item);
+  }
+  await Promise.all(Array.from({ length: atOnce }, worker));
+}

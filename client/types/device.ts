@@ -1,7 +1,10 @@
+import type { AlertPermissions, AlertScheduler } from "./alerts";
 import type { BundledAssets } from "./assets";
+import type { Audio } from "./audio";
+import type { Compass } from "./compass";
 import type { Http } from "./http";
 import type { Coordinates } from "./place";
-import type { DatabaseFile, Folder } from "./storage";
+import type { CacheFolder, DatabaseFile, Folder } from "./storage";
 
 export type Unsubscribe = () => void;
 
@@ -49,10 +52,14 @@ export interface Device {
   network: Network;
   http: Http;
   locator: Locator;
+  compass: Compass;
+  alertScheduler: AlertScheduler;
+  alertPermissions: AlertPermissions;
+  audio: Audio;
   system: System;
   assets: BundledAssets;
   databaseFile: DatabaseFile;
   documents: Folder;
   /** Out of backups. The system may clear it. */
-  cache: Folder;
+  cache: CacheFolder;
 }

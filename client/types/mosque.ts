@@ -1,6 +1,7 @@
 import type { Language } from "./language";
 import type { Place } from "./place";
 import type { TimeOfDay } from "./prayer";
+import type { Reciter } from "./recitation";
 
 export interface MosqueCalculation {
   /** Degrees below the horizon. */
@@ -13,6 +14,8 @@ export interface MosqueCalculation {
 export interface Mosque extends Place {
   city: Record<Language, string>;
   calculation: MosqueCalculation;
+  /** The first is the default. */
+  reciters: [Reciter, ...Reciter[]];
   name?: string;
   address?: string;
   phone?: string;

@@ -24,3 +24,20 @@ export interface Folder {
   write(path: string, text: string): Promise<void>;
   remove(path: string): Promise<void>;
 }
+
+export interface DownloadOptions {
+  signal: AbortSignal;
+  /** Called as bytes arrive. */
+  onActivity(): void;
+}
+
+export interface CacheFolder extends Folder {
+  /** Resolves to false if the server lacks the file. A broken download may leave part of it. */
+  download(url: string, path: string, options: DownloadOptions): Promise<boolean>;
+  readStart(path: string, length: number): Promise<Uint8Array>;
+  move(from: string, to: string): Promise<void>;
+  removeDirectory(directory: string): Promise<void>;
+  sizeOf(directory: string): Promise<number>;
+  uriOf(path: string): string;
+  freeBytes(): number;
+}

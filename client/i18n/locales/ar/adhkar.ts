@@ -1,5 +1,5 @@
 import type { Strings } from "../../strings";
-import type * as pt from "../pt/adhkar";
+import type * as pt from "../pt";
 
 export const adhkar: Strings<typeof pt.adhkar> = {
   categories: {
@@ -20,7 +20,6 @@ export const adhkar: Strings<typeof pt.adhkar> = {
   reset: "تصفير العدّاد",
   resetAll: "تصفير كل العدّادات",
   wasReset: "تم تصفير العدّاد",
-  undo: "تراجع",
   readAll: "قراءة الكل",
   finished: "أتممت هذه الأذكار. تقبّل الله منك.",
   failed: { title: "تعذّر فتح الأذكار", text: "ما عددته ما زال محفوظًا." },

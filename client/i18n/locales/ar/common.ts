@@ -13,6 +13,13 @@ export const common: Strings<typeof pt.common> = {
   increase: "زيادة: {{name}}",
   decrease: "إنقاص: {{name}}",
   saveFailed: "تعذّر الحفظ. تحقّق من المساحة المتاحة في هاتفك.",
+  undo: "تراجع",
+  numbers: {
+    group: ",",
+    decimal: ".",
+    megabytes: "{{value}} ميغابايت",
+    gigabytes: "{{value}} غيغابايت",
+  },
   crash: {
     title: "حدث خطأ ما",
     text: "لم يُحذف شيء من بياناتك. إن تكرّر ذلك فتحقّق من المساحة المتاحة في هاتفك.",

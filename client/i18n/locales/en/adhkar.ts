@@ -1,5 +1,5 @@
 import type { Strings } from "../../strings";
-import type * as pt from "../pt/adhkar";
+import type * as pt from "../pt";
 
 export const adhkar: Strings<typeof pt.adhkar> = {
   categories: {
@@ -20,7 +20,6 @@ export const adhkar: Strings<typeof pt.adhkar> = {
   reset: "Reset the count",
   resetAll: "Reset all counts",
   wasReset: "Count reset",
-  undo: "Undo",
   readAll: "Read it all",
   finished: "You have finished these adhkar. May Allah accept them.",
   failed: { title: "Couldn’t open the adhkar", text: "Your counts are still saved." },

@@ -13,6 +13,8 @@ export const common: Strings<typeof pt.common> = {
   increase: "Increase: {{name}}",
   decrease: "Decrease: {{name}}",
   saveFailed: "Couldn’t save. Check the free space on your phone.",
+  undo: "Undo",
+  numbers: { group: ",", decimal: ".", megabytes: "{{value}} MB", gigabytes: "{{value}} GB" },
   crash: {
     title: "Something went wrong",
     text: "None of your data was deleted. If it happens again, check the free space on your phone.",

@@ -1,5 +1,5 @@
 import type { Strings } from "../../strings";
-import type * as pt from "../pt/adhkar";
+import type * as pt from "../pt";
 
 export const adhkar: Strings<typeof pt.adhkar> = {
   categories: {
@@ -20,7 +20,6 @@ export const adhkar: Strings<typeof pt.adhkar> = {
   reset: "Remettre le compteur à zéro",
   resetAll: "Tout remettre à zéro",
   wasReset: "Compteur remis à zéro",
-  undo: "Annuler",
   readAll: "Tout lire",
   finished: "Vous avez terminé ces adhkar. Qu’Allah les accepte.",
   failed: { title: "Impossible d’ouvrir les adhkar", text: "Vos compteurs restent enregistrés." },

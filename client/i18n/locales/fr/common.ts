@@ -13,6 +13,8 @@ export const common: Strings<typeof pt.common> = {
   increase: "Augmenter : {{name}}",
   decrease: "Diminuer : {{name}}",
   saveFailed: "Enregistrement impossible. Vérifiez l’espace libre du téléphone.",
+  undo: "Annuler",
+  numbers: { group: "\u00A0", decimal: ",", megabytes: "{{value}} Mo", gigabytes: "{{value}} Go" },
   crash: {
     title: "Une erreur est survenue",
     text: "Aucune de vos données n’a été supprimée. Si cela se reproduit, vérifiez l’espace libre du téléphone.",

@@ -17,7 +17,6 @@ export const adhkar = {
   reset: "Reiniciar a contagem",
   resetAll: "Reiniciar todas as contagens",
   wasReset: "Contagem reiniciada",
-  undo: "Anular",
   readAll: "Ler tudo",
   finished: "Concluiu estes adhkar. Que Allah os aceite.",
   failed: {

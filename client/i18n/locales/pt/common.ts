@@ -10,6 +10,8 @@ export const common = {
   increase: "Aumentar: {{name}}",
   decrease: "Diminuir: {{name}}",
   saveFailed: "Não foi possível guardar. Verifique o espaço livre no telemóvel.",
+  undo: "Anular",
+  numbers: { group: "\u00A0", decimal: ",", megabytes: "{{value}} MB", gigabytes: "{{value}} GB" },
   crash: {
     title: "Algo correu mal",
     text: "Os seus dados não foram apagados. Se voltar a acontecer, verifique o espaço livre no telemóvel.",

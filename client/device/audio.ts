@@ -1,0 +1,55 @@
+import { createAudioPlaylist, setAudioModeAsync, type AudioPlaylistStatus } from "expo-audio";
+import type { AudioQueue, QueueOptions, QueueStatus } from "@/types/audio";
+
+export function prepareAudio(): Promise<void> {
+  // Lock-screen controls need "doNotMix".
+  return setAudioModeAsync({
+    interruptionMode: "doNotMix",
+    shouldPlayInBackground: true,
+    playsInSilentMode: true,
+  });
+}
+
+function phaseOf(status: AudioPlaylistStatus): QueueStatus["phase"] {
+  // Android's `error` is missing from the library's types.
+  if ("error" in status && status.error) return "failed";
+  if (status.didJustFinish) return "finished";
+  if (status.isBuffering || !status.isLoaded) return "waiting";
+  return status.playing ? "playing" : "paused";
+}
+
+export function openQueue({ uris, loops, onStatus }: QueueOptions): AudioQueue {
+  const playlist = createAudioPlaylist({ sources: uris, loop: loops ? "all" : "none" });
+  let isOnLockScreen = false;
+
+  const subscription = playlist.addListener("playlistStatusUpdate", (status) => {
+    // Statuses arrive late. One from before a skip or a removal would point at the wrong file.
+    const isOutdated =
+      status.trackCount !== playlist.trackCount || status.currentIndex !== playlist.currentIndex;
+    if (isOutdated) return;
+    onStatus({ index: status.currentIndex, phase: phaseOf(status), seconds: status.currentTime });
+  });
+
+  return {
+    play: () => playlist.play(),
+    pause: () => playlist.pause(),
+    skipTo: (index) => playlist.skipTo(index),
+    removeFirst: () => playlist.remove(0),
+    showOnLockScreen(nowPlaying) {
+      if (isOnLockScreen) return playlist.updateLockScreenMetadata(nowPlaying);
+      isOnLockScreen = true;
+      // Without this, Android stops background playback after about three minutes.
+      playlist.setActiveForLockScreen(true, nowPlaying, {
+        showNextTrack: true,
+        showPreviousTrack: true,
+      });
+    },
+    close() {
+      subscription.remove();
+      playlist.pause();
+      // `destroy` only unregisters the playlist. `release` frees its player.
+      playlist.destroy();
+      playlist.release();
+    },
+  };
+}
