@@ -1,10 +1,7 @@
 import type { Coordinates } from "@/types/place";
+import { toRadians } from "./qibla/angles";
 
 const MEAN_EARTH_RADIUS_KM = 6371.0088;
-
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
 
 /** The great-circle distance, by the haversine formula. */
 export function distanceKm(from: Coordinates, to: Coordinates): number {

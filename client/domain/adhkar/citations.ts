@@ -1,7 +1,7 @@
-import { getSurah } from "@/data/surahs";
 import type { HadithSource } from "@/types/adhkar";
 import type { Language } from "@/types/language";
 import type { Passage } from "@/types/quran";
+import { surahName } from "../quran/names";
 
 export function citeHadith(sources: readonly HadithSource[], language: Language): string {
   return sources
@@ -11,7 +11,6 @@ export function citeHadith(sources: readonly HadithSource[], language: Language)
 
 /** Numbered as in the riwaya shown, so that it agrees with the ornaments in the text. */
 export function citePassage({ surah, ayahs }: Passage, language: Language): string {
-  const { name, arabicName } = getSurah(surah);
   const ends = new Set([ayahs[0]?.number, ayahs.at(-1)?.number]);
-  return `${language === "ar" ? arabicName : name} ${[...ends].join("–")}`;
+  return `${surahName(surah, language)} ${[...ends].join("–")}`;
 }

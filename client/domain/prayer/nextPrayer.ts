@@ -23,6 +23,12 @@ export function nextPrayer(timetable: Timetable, now: Date): PrayerMoment {
     .reduce((soonest, moment) => (moment.at < soonest.at ? moment : soonest));
 }
 
+export function lastPrayer(timetable: Timetable, now: Date): PrayerMoment {
+  return prayersAround(timetable, now)
+    .filter(({ at }) => at <= now)
+    .reduce((latest, moment) => (moment.at > latest.at ? moment : latest));
+}
+
 export function isJumuah(day: DayTimes, prayer: Prayer): boolean {
   return prayer === "dhuhr" && day.jumuah.length > 0;
 }
