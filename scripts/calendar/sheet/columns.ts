@@ -10,6 +10,7 @@ import type { Column, ColumnPick, Role, Row, Table } from "./types";
 export const DATA_ROLES: readonly Role[] = ["date", "month", "year", ...TIME_FIELDS];
 const REQUIRED_ROLES: readonly Role[] = ["date", ...TIMES_OF_DAY];
 
+const UNREADABLE_LETTER = "\uFFFD";
 const ORDINAL = /\d\S*|\b(i+|first|second|third|primeir[ao]|segund[ao]|terceir[ao])\b/gi;
 
 /** A column headed only "Iqama" belongs to the prayer on its left. */
@@ -53,6 +54,9 @@ function faultOfRole(role: Role, columns: readonly Column[]): string | undefined
 }
 
 function faultOfColumn(column: Column): string | undefined {
+  if (!column.role && column.heading.includes(UNREADABLE_LETTER)) {
+    return `column ${describeColumn(column)} has an unreadable letter. Save the file as CSV UTF-8`;
+  }
   if (column.role !== "iqama") return undefined;
   const letter = letterOf(column.index);
   return (

@@ -2,6 +2,7 @@ import Papa from "papaparse";
 import { refuseIfAny } from "../refusal";
 import { holdsADay } from "./timeText";
 
+const SEPARATORS = [";", "\t", ","];
 const BARE_DITTO = /(?<=[,;\t] ?)"(?= ?([,;\t]|$))/gm;
 const QUOTED_DITTO = '""""';
 
@@ -12,9 +13,16 @@ function swallowsDays(cell: string): boolean {
   );
 }
 
+/** Papa Parse would judge by the first ten lines, which titles can fill. */
+function commonestSeparator(text: string): string {
+  return SEPARATORS.reduce((best, other) =>
+    text.split(other).length > text.split(best).length ? other : best,
+  );
+}
+
 export function readCsv(bytes: Buffer): string[][] {
   const text = bytes.toString("utf8").replace(/\r\n?/g, "\n").replace(BARE_DITTO, QUOTED_DITTO);
-  const { data, errors } = Papa.parse<string[]>(text);
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: commonestSeparator(text) });
 
   const brokenRows = [
     ...errors.flatMap(({ type, row = 0 }) => (type === "Quotes" ? [row] : [])),

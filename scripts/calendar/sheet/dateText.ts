@@ -65,7 +65,7 @@ export function parseDate(cell: string): WrittenDate | undefined {
 }
 
 /** Reads "Março", "mar." and "March 2027". */
-function parseMonthName(text: string): WrittenDate | undefined {
+export function parseMonthName(text: string): WrittenDate | undefined {
   const [, name = "", year] = /^(\p{L}+)\.?(?:(?: de |[ ,/-]+)(20\d\d))?$/iu.exec(text) ?? [];
   const month = monthNamed(fold(name));
   return month ? { month, ...(year && { year: Number(year) }) } : undefined;

@@ -1,15 +1,16 @@
-import { addDays, civilDate, dateParts, noonUtc, weekdayOf } from "@/domain/civilDate";
+import { addDays, civilDate, dateParts } from "@/domain/civilDate";
 import type { CivilDate } from "@/types/time";
 import { describeDate } from "../wording";
 import { cellProblem, describeColumn } from "./cells";
+import { doubtCarryOver, doubtWeekday } from "./dateDoubts";
 import { parseMonthTitle, type WrittenDate } from "./dateText";
 import type { DateCell } from "./dayRows";
+import { findSequenceFaults } from "./sequence";
 import type { Row, SheetOptions } from "./types";
 
 type YearAndMonth = Pick<SheetOptions, "year" | "month">;
 
 const PARTS = ["year", "month"] as const;
-const weekdayName = new Intl.DateTimeFormat("en", { weekday: "long", timeZone: "UTC" });
 
 /** A day is in the month of the day above it, until the 1st follows that month's last day. */
 function carriedOver(previous: CivilDate, written: WrittenDate): YearAndMonth {
@@ -41,22 +42,6 @@ function completeDate(
   return undefined;
 }
 
-function faultOfDate(
-  date: CivilDate,
-  written: WrittenDate,
-  previous: CivilDate | undefined,
-): string | undefined {
-  // Prayer times barely differ from year to year, so only the weekday shows a wrong one.
-  if (written.weekday !== undefined && written.weekday !== weekdayOf(date)) {
-    const weekday = weekdayName.format(noonUtc(date));
-    return `is read as ${describeDate(date)}, a ${weekday}, but the row gives another weekday`;
-  }
-  if (previous && date < previous && PARTS.some((part) => written[part] === undefined)) {
-    return `goes back from ${describeDate(previous)} above it, so write the whole date`;
-  }
-  return undefined;
-}
-
 function findContradictions(firstDay: CivilDate, options: YearAndMonth): string[] {
   return PARTS.filter((part) => options[part] && options[part] !== dateParts(firstDay)[part]).map(
     (part) => `--${part} is ${options[part]}, but the sheet begins on ${describeDate(firstDay)}.`,
@@ -71,27 +56,32 @@ export function resolveDates(
   problems: string[],
 ): Map<Row, CivilDate> {
   const cells = new Map(dateCells.map((cell) => [cell.row, cell]));
-  const dates = new Map<Row, CivilDate>();
-  let title: WrittenDate | undefined;
+  const resolved: (DateCell & { date: CivilDate })[] = [];
   let previous: CivilDate | undefined;
+  const rowsSinceLastDay: Row[] = [];
 
   for (const row of rows) {
     const cell = cells.get(row);
     if (!cell) {
-      title = parseMonthTitle(row) ?? title;
+      rowsSinceLastDay.push(row);
       continue;
     }
-    const written = { ...title, ...cell.written };
+    const titles = rowsSinceLastDay.splice(0);
+    const written = { ...titles.map(parseMonthTitle).findLast(Boolean), ...cell.written };
     const assumed = previous ? carriedOver(previous, written) : options;
     const date = completeDate({ ...cell, written }, assumed, problems);
     if (!date) continue;
 
     if (!previous) problems.push(...findContradictions(date, options));
-    const fault = faultOfDate(date, written, previous);
-    if (fault) problems.push(cellProblem(cell, fault));
-    else dates.set(row, date);
+    const doubt =
+      doubtWeekday(date, written) ?? (previous && doubtCarryOver(date, written, previous, titles));
+    if (doubt) problems.push(cellProblem(cell, doubt));
+    else resolved.push({ ...cell, date });
     previous = date;
-    title = undefined;
   }
-  return dates;
+
+  // A date alone in its row is a title.
+  const days = resolved.filter(({ row }) => row.cells.filter(Boolean).length > 1);
+  problems.push(...findSequenceFaults(days));
+  return new Map(resolved.map(({ row, date }) => [row, date]));
 }

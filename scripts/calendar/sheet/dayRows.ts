@@ -1,8 +1,9 @@
 import { cellProblem, cellsOf, columnFor, isDash, textAt } from "./cells";
-import { parseDate, parseMonth, parseYear, type WrittenDate } from "./dateText";
-import { countTimes, holdsADay } from "./timeText";
+import { parseDate, parseMonth, parseMonthName, parseYear, type WrittenDate } from "./dateText";
+import { holdsADay, parseTime } from "./timeText";
 import type { Cell, Row, Table } from "./types";
 
+const WORDS_ONLY = /^\p{L}\D*$/u;
 const PART_COLUMNS = [
   { part: "month", parse: parseMonth },
   { part: "year", parse: parseYear },
@@ -13,14 +14,13 @@ export interface DateCell extends Cell {
   written: WrittenDate & { day: number };
 }
 
-/** Generous, so that a damaged day is reported and not passed over as a note. */
+/** A lone time is a note if a word explains it, as in "Jumu'ah | 13:50", and else a damaged day. */
 export function isDayRow(row: Row, table: Table): boolean {
   const column = columnFor(table, "date");
-  const date = column ? textAt(row, column.index) : "";
   return (
     holdsADay(row.cells) ||
-    parseDate(date)?.day !== undefined ||
-    (/^\d+[-/ ]/.test(date) && countTimes(row.cells.filter((text) => text !== date)) > 0)
+    (column && parseDate(textAt(row, column.index))?.day) !== undefined ||
+    (row.cells.some(parseTime) && !row.cells.some((text) => WORDS_ONLY.test(text)))
   );
 }
 
@@ -47,6 +47,7 @@ export function readDateCells(table: Table, rows: readonly Row[], problems: stri
       if (!parsed) problems.push(cellProblem(partCell, `is not a ${part}`));
       written = { ...parsed, ...written };
     }
-    return [{ ...cell, written }];
+    const heading = index === 0 ? parseMonthName(cell.column.heading) : undefined;
+    return [{ ...cell, written: { ...heading, ...written } }];
   });
 }

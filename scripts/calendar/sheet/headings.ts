@@ -1,5 +1,5 @@
 import { textAt, textsAt } from "./cells";
-import { parseMonth } from "./dateText";
+import { parseMonthName } from "./dateText";
 import { countTimes } from "./timeText";
 import type { Column, Row } from "./types";
 import { mentions, timeNamedIn } from "./vocabulary";
@@ -28,7 +28,7 @@ function roleOf(labels: readonly string[]): Column["role"] {
   if (mentions(heading, "iqama")) return name ? `iqama.${name}` : "iqama";
   if (name) return name;
   if (mentions(heading, "hijri")) return undefined;
-  if (/^\D/.test(heading) && parseMonth(heading)) return "date";
+  if (parseMonthName(heading)) return "date";
   return (["date", "month", "year"] as const).find((term) => mentions(heading, term));
 }
 
@@ -51,6 +51,9 @@ export function readHeadings({ above, names, below }: Header, rows: readonly Row
 
     const labels = [name ? group : ownGroup, name, detail].filter(Boolean);
     columns.push({ index, heading: labels.join(" "), role: roleOf(labels) });
+
+    // Over the second of "Fajr | Fajr", a label is for that column alone.
+    if (ownName && ownName === textAt(names, index - 1) && ownGroup) group = "";
   }
   return columns;
 }

@@ -1,7 +1,7 @@
 import { TIMES_OF_DAY } from "@/types/prayer";
 import type { CivilDate } from "@/types/time";
 import { refuseIfAny } from "../refusal";
-import { describeDate, quote } from "../wording";
+import { quote } from "../wording";
 import { columnFor, describeColumn, describePosition, textAt, textsAt } from "./cells";
 import { assignColumns } from "./columns";
 import { resolveDates } from "./dates";
@@ -36,24 +36,6 @@ function listIgnored(table: Table, dayRows: readonly Row[]): string[] {
   ];
 }
 
-function keepFirstOfEachDate(
-  days: readonly SheetDay[],
-  problems: string[],
-): Map<CivilDate, SheetDay> {
-  const firsts = new Map<CivilDate, SheetDay>();
-  for (const sheetDay of days) {
-    const { day, row, table } = sheetDay;
-    const first = firsts.get(day.date);
-    if (first) {
-      const position = describePosition(row, columnFor(table, "date"));
-      problems.push(`${position}: ${describeDate(day.date)} is also in row ${first.row.number}.`);
-    } else {
-      firsts.set(day.date, sheetDay);
-    }
-  }
-  return firsts;
-}
-
 /** Refuses a sheet whose columns are in doubt. Faults in its rows are returned, all together. */
 export function readTimetable(sheet: Sheet, options: SheetOptions): Timetable {
   const problems: string[] = [];
@@ -65,20 +47,20 @@ export function readTimetable(sheet: Sheet, options: SheetOptions): Timetable {
 
   const dateCells = parts.flatMap(({ table, rows }) => readDateCells(table, rows, problems));
   const dates = resolveDates(sheet.rows, dateCells, options, problems);
-  const readable = parts.flatMap(({ table, rows }) => {
+  const days = parts.flatMap(({ table, rows }) => {
     const rowsWithTimes = rows.filter((row) => hasTimes(row, table));
     return readDays(table, rowsWithTimes, dates, problems);
   });
-  const days = keepFirstOfEachDate(readable, problems);
 
+  const covered = new Set<CivilDate | undefined>(days.map(({ day }) => day.date));
   for (const { table, rows } of parts) {
     // Excel saves a title such as "March 2027" as the 1st, whose times are in another row.
-    const bare = rows.filter((row) => !hasTimes(row, table) && !days.has(dates.get(row) ?? ""));
+    const bare = rows.filter((row) => !hasTimes(row, table) && !covered.has(dates.get(row)));
     problems.push(
       ...bare.map((row) => `${describePosition(row)}: the prayers' columns are empty.`),
     );
   }
 
   const ignored = new Set(parts.flatMap(({ table, rows }) => listIgnored(table, rows)));
-  return { days: [...days.values()], problems, ignored: [...ignored] };
+  return { days, problems, ignored: [...ignored] };
 }

@@ -35,7 +35,8 @@ export function splitIntoTables(rows: readonly Row[]): Table[] {
     throw new Refusal(
       rows.length === 0
         ? "The sheet is empty."
-        : "No row has the headings Fajr, Sunrise, Dhuhr, Asr, Maghrib and Isha, one to a column.",
+        : "No row has the headings Fajr, Sunrise, Dhuhr, Asr, Maghrib and Isha, one to a column. " +
+            "A CSV file must be saved as UTF-8.",
     );
   }
 

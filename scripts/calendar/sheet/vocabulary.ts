@@ -1,3 +1,4 @@
+import { memoize } from "@/domain/memoize";
 import { fold } from "@/domain/quran/fold";
 import { TIMES_OF_DAY, type TimeOfDay } from "@/types/prayer";
 
@@ -7,7 +8,7 @@ const SHORTEST_ABBREVIATION = 3;
 /** Matched against folded text: lower case, with no accents, apostrophes or digits. */
 const TERMS = {
   fajr: /\b(fad?j[ae]?r|s[ou]+bh|alvorada|aube)\b/,
-  sunrise: /\b(sun ?rise|nascer|nascente|lever|[sc]h[ou]+r[ou]+[kq]e?)\b/,
+  sunrise: /\b(sun ?rise|nascer|nascente|lever|[sc]h[ou]+r[ou]+[kq]e?)\b|^sol(eil)?$/,
   dhuhr: /\b(dh?|zh?|th)[ou]+h[aeou]?r\b/,
   asr: /\ba+s+[ae]?r\b/,
   maghrib: /\bmagh?a?r[ie]+be?\b/,
@@ -20,8 +21,11 @@ const TERMS = {
   year: /\b(ano|year|annee)\b/,
 };
 
+const CAMEL_CASE_JOIN = /(?<=[a-z]{2})(?=[A-Z][a-z])/g;
+const wordsOf = memoize((text: string) => fold(text.replace(CAMEL_CASE_JOIN, " ")));
+
 export function mentions(text: string, term: keyof typeof TERMS): boolean {
-  return TERMS[term].test(fold(text.replace(/(?<=[a-z]{2})(?=[A-Z][a-z])/g, " ")));
+  return TERMS[term].test(wordsOf(text));
 }
 
 /** "Dhuhr / Jumu'ah" is Dhuhr. A text that names two of the day's times names neither. */
