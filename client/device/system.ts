@@ -2,7 +2,6 @@ import { setStringAsync } from "expo-clipboard";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings, openURL } from "expo-linking";
-import { hide } from "expo-splash-screen";
 import { Appearance } from "react-native";
 import type { System } from "@/types/device";
 
@@ -26,6 +25,5 @@ export function createSystem(): System {
       activateKeepAwakeAsync(tag).catch(ignoreFailure);
       return () => void deactivateKeepAwake(tag).catch(ignoreFailure);
     },
-    hideSplash: hide,
   };
 }

@@ -10,3 +10,9 @@ export function useCardSurface(fill: Tone = "card"): ViewStyle {
     ? { backgroundColor, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.border }
     : { backgroundColor, boxShadow: `0 2px 8px ${colors.shadow}` };
 }
+
+/** A card that floats over other cards, and so needs a deeper shadow. */
+export function useFloatingSurface(): ViewStyle {
+  const { shadow } = useTheme().colors;
+  return { ...useCardSurface(), boxShadow: `0 2px 8px ${shadow}, 0 6px 24px ${shadow}` };
+}

@@ -41,7 +41,6 @@ export interface System {
   copyText(text: string): Promise<void>;
   pulse(strength: "light" | "firm"): void;
   keepAwake(): Unsubscribe;
-  hideSplash(): void;
 }
 
 /** Everything that the app asks of the phone. Entry points build one and hand it in. */

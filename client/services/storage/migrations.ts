@@ -16,7 +16,8 @@ export const MIGRATIONS: readonly string[] = [
      created_at TEXT NOT NULL
    );
    CREATE TABLE reading_progress (
-     surah INTEGER PRIMARY KEY,
+     sequence INTEGER PRIMARY KEY, -- orders the places even if the clock is set back
+     surah INTEGER NOT NULL UNIQUE,
      riwaya TEXT NOT NULL,
      ayah INTEGER NOT NULL,
      updated_at TEXT NOT NULL

@@ -1,6 +1,11 @@
+export { adhkar } from "./adhkar";
+export { alerts } from "./alerts";
 export { common } from "./common";
 export { dates } from "./dates";
 export { more } from "./more";
 export { onboarding } from "./onboarding";
 export { prayer } from "./prayer";
+export { qibla } from "./qibla";
+export { quran } from "./quran";
 export { ramadan } from "./ramadan";
+export { recitation } from "./recitation";

@@ -43,7 +43,7 @@ export const more: Strings<typeof pt.more> = {
     },
     analytics: {
       title: "Statistiques",
-      text: "Seulement avec votre accord : l’ouverture de l’application, sa langue et le nom de chaque écran. Aucun identifiant, position ni historique de lecture. Les désactiver dans Plus arrête aussitôt l’envoi.",
+      text: "Seulement avec votre accord\u00A0: l’ouverture de l’application, sa langue et le nom de chaque écran. Aucun identifiant, position ni historique de lecture. Les désactiver dans Plus arrête aussitôt l’envoi.",
     },
   },
 };

@@ -12,7 +12,7 @@ export const onboarding: Strings<typeof pt.onboarding> = {
   },
   analytics: {
     label: "Confidentialité",
-    title: "Partager des statistiques ?",
+    title: "Partager des statistiques\u00A0?",
     text: "Seulement la langue et les écrans ouverts, pour améliorer l’application. Jamais qui vous êtes, où vous êtes ni ce que vous lisez.",
     yes: "Oui",
     no: "Non",

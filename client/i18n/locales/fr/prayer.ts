@@ -17,7 +17,7 @@ export const prayer: Strings<typeof pt.prayer> = {
   iqama: "Iqama",
   jumuah: "Joumou’a",
   yourLocation: "Votre position",
-  sound: "Son de l’adhan : {{name}}",
+  sound: "Son de l’adhan\u00A0: {{name}}",
   openSettings: "Ouvre les réglages de prière",
   badge: {
     official: "Calendrier officiel",
@@ -31,7 +31,7 @@ export const prayer: Strings<typeof pt.prayer> = {
   useLocalTimes: "Utiliser les horaires d’ici",
   otherZone: "Horaires à l’heure de {{city}}, qui diffère de celle du téléphone.",
   polar:
-    "Horaires estimés : à cette latitude, le soleil ne marque pas toutes les prières aujourd’hui.",
+    "Horaires estimés\u00A0: à cette latitude, le soleil ne marque pas toutes les prières aujourd’hui.",
   notice: "Annonce de la mosquée",
   dismissNotice: "Masquer l’annonce",
   settings: {
@@ -45,7 +45,7 @@ export const prayer: Strings<typeof pt.prayer> = {
     },
     method: "Méthode de calcul",
     onlyWhenCalculated:
-      "La méthode et le madhab ne valent que pour les horaires calculés : en voyage, ou les jours absents du calendrier.",
+      "La méthode et le madhab ne valent que pour les horaires calculés\u00A0: en voyage, ou les jours absents du calendrier.",
     madhab: "Madhab",
     madhabHint: "L’Asr hanafite est plus tardif",
     madhabs: { shafi: "Chaféite", hanafi: "Hanafite" },

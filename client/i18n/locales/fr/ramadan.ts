@@ -3,7 +3,7 @@ import type * as pt from "../pt";
 
 export const ramadan: Strings<typeof pt.ramadan> = {
   countdown: "Avant le Ramadan",
-  firstFast: "Premier jeûne : {{date}}",
+  firstFast: "Premier jeûne\u00A0: {{date}}",
   begun: "Le Ramadan a commencé",
   firstSuhoor: "Demain, le souhour se termine à {{time}}.",
   mubarak: "Ramadan Moubarak",

@@ -1,0 +1,57 @@
+import type { Strings } from "../../strings";
+import type * as pt from "../pt";
+
+export const alerts: Strings<typeof pt.alerts> = {
+  title: "الإشعارات",
+  summary: "الأذان والأصوات والتذكير",
+  prayers: "تنبيهات الصلاة",
+  prayersHint: "عند دخول وقت كل صلاة",
+  audio: "بصوت",
+  soundOf: "صوت تنبيه {{name}}",
+  silent: "صامت",
+  preview: "استماع: {{name}}",
+  stopPreview: "إيقاف: {{name}}",
+  previewFailed: "تعذّر تشغيل هذا الصوت.",
+  iosClip: "على الآيفون يُسمع مطلع الأذان فقط، لأن النظام يحدّ صوت التنبيه بثلاثين ثانية.",
+  reminder: "تذكير قبل الصلاة",
+  reminderHint: "بنغمة عادية، لا بالأذان",
+  reminderOff: "بدون",
+  permissionMissing: "الإشعارات متوقفة، فلن يُسمع الأذان.",
+  exactMissing: "من دون المنبّهات الدقيقة قد يتأخر الأذان حتى ساعة.",
+  failed: "تعذّرت جدولة بعض التنبيهات.",
+  check: {
+    title: "فحص التنبيهات",
+    fine: "كل شيء جاهز",
+    attention: "هناك ما يحتاج إلى إصلاح",
+    notifications: "إذن الإشعارات",
+    exactAlarms: "المنبّهات الدقيقة",
+    batteryExempt: "تحسين البطارية",
+    allowed: "مسموح",
+    notAllowed: "غير مسموح",
+    exempt: "التطبيق مستثنى",
+    notExempt: "التطبيق غير مستثنى",
+    fix: "إصلاح",
+    open: "فتح",
+    next: "التنبيه التالي",
+    until: "مجدولة حتى",
+    none: "لا تنبيهات مجدولة",
+    sendTest: "إرسال تنبيه تجريبي",
+    testSent: "يصل التنبيه التجريبي بعد {{seconds}} ثوانٍ. يمكنك قفل الهاتف.",
+  },
+  channels: { plain: "التذكيرات", silent: "صلوات بلا صوت" },
+  texts: {
+    adhan: { title: "{{name}} · {{time}}", body: "حان وقت الصلاة · {{place}}" },
+    reminder: {
+      title: "{{name}} بعد {{minutes}} د",
+      body: "يدخل الوقت الساعة {{time}} · {{place}}",
+    },
+    closing: {
+      title: "افتح Almádena لتستمر التنبيهات",
+      body: "آخر تنبيه مجدول لصلاة {{name}}: {{date}} الساعة {{time}} · {{place}}",
+    },
+    test: {
+      title: "تنبيه تجريبي",
+      body: "لم يحن وقت الصلاة بعد. {{name}} الساعة {{time}} · {{place}}",
+    },
+  },
+};

@@ -1,0 +1,51 @@
+import type { Strings } from "../../strings";
+import type * as pt from "../pt";
+
+export const recitation: Strings<typeof pt.recitation> = {
+  reciter: "القارئ",
+  playFromHere: "التشغيل من هنا",
+  listen: "الاستماع إلى التلاوة",
+  play: "تشغيل",
+  pause: "إيقاف مؤقت",
+  next: "الآية التالية",
+  previous: "الآية السابقة",
+  close: "إغلاق المشغّل",
+  follow: "العودة إلى التلاوة",
+  otherRiwaya: "التلاوة برواية {{recited}}، والنص برواية {{shown}}.",
+  repeat: {
+    title: "التكرار",
+    current: "التكرار: {{mode}}",
+    off: "بدون تكرار",
+    ayah: "هذه الآية",
+    range: "مقطع",
+    surah: "السورة",
+    from: "من الآية",
+    to: "إلى الآية",
+    apply: "تكرار هذا المقطع",
+    outOfRange: "اكتب رقمًا من {{min}} إلى {{max}}.",
+  },
+  problems: {
+    offline: "يحتاج الصوت إلى اتصال.",
+    unavailable: "هذه التلاوة غير متوفرة على خادم المسجد.",
+    lowStorage: "لا توجد مساحة كافية في الهاتف. أفرغ بعضها ثم أعد المحاولة.",
+    interrupted: "انقطع الصوت. أعد المحاولة.",
+  },
+  downloads: {
+    title: "التنزيلات",
+    summary: "للاستماع دون اتصال",
+    count: "{{done}} من {{total}} سورة",
+    all: "تنزيل الكل",
+    cancelAll: "إلغاء الكل",
+    deleteAll: "حذف الكل",
+    confirm: "هل تريد حذف كل تلاوات {{name}} ({{size}})؟ يمكنك تنزيلها من جديد.",
+    actions: {
+      none: "تنزيل تلاوة {{name}}",
+      downloading: "إلغاء تنزيل تلاوة {{name}}",
+      done: "حذف تلاوة {{name}}",
+      failed: "إعادة تنزيل تلاوة {{name}}",
+    },
+    waiting: "في الانتظار",
+    failed: "لم يكتمل التنزيل",
+    mayBeCleared: "لا يدخل الصوت في النسخ الاحتياطي، وقد يحذفه النظام عند ضيق المساحة.",
+  },
+};

@@ -1,0 +1,55 @@
+import type { Strings } from "../../strings";
+import type * as pt from "../pt";
+
+export const alerts: Strings<typeof pt.alerts> = {
+  title: "Notifications",
+  summary: "Adhan, sounds and reminders",
+  prayers: "Prayer alerts",
+  prayersHint: "As each prayer begins",
+  audio: "Audio on",
+  soundOf: "Sound for {{name}}",
+  silent: "Silent",
+  preview: "Listen: {{name}}",
+  stopPreview: "Stop: {{name}}",
+  previewFailed: "Couldn’t play this sound.",
+  iosClip:
+    "On iPhone an alert plays only the opening of the adhan: the system limits it to 30 seconds.",
+  reminder: "Reminder before prayer",
+  reminderHint: "With a plain tone, never the adhan",
+  reminderOff: "Off",
+  permissionMissing: "Notifications are off, so the adhan won’t sound.",
+  exactMissing: "Without exact alarms, the adhan may be up to an hour late.",
+  failed: "Couldn’t schedule every alert.",
+  check: {
+    title: "Alert check",
+    fine: "Everything is ready",
+    attention: "Something needs fixing",
+    notifications: "Notification permission",
+    exactAlarms: "Exact alarms",
+    batteryExempt: "Battery optimisation",
+    allowed: "Allowed",
+    notAllowed: "Not allowed",
+    exempt: "The app is exempt",
+    notExempt: "The app is not exempt",
+    fix: "Fix",
+    open: "Open",
+    next: "Next alert",
+    until: "Scheduled until",
+    none: "None scheduled",
+    sendTest: "Send a test alert",
+    testSent: "The test alert sounds in {{seconds}} seconds. You can lock your phone.",
+  },
+  channels: { plain: "Reminders", silent: "Silent prayers" },
+  texts: {
+    adhan: { title: "{{name}} · {{time}}", body: "It is time to pray · {{place}}" },
+    reminder: { title: "{{name}} in {{minutes}} min", body: "Begins at {{time}} · {{place}}" },
+    closing: {
+      title: "Open Almádena to keep your alerts",
+      body: "The last one scheduled is {{name}}: {{date}} at {{time}} · {{place}}",
+    },
+    test: {
+      title: "Test alert",
+      body: "It isn’t time to pray yet. {{name}} is at {{time}} · {{place}}",
+    },
+  },
+};

@@ -1,0 +1,51 @@
+import type { Strings } from "../../strings";
+import type * as pt from "../pt";
+
+export const quran: Strings<typeof pt.quran> = {
+  sections: { surahs: "Surahs", juz: "Juz", bookmarks: "Bookmarks" },
+  continue: "Continue reading",
+  ayahs_one: "{{count}} ayah",
+  ayahs_other: "{{count}} ayahs",
+  revelation: { meccan: "Meccan", medinan: "Medinan" },
+  juz: "Juz {{number}}",
+  page: "Page {{number}}",
+  ayah: "Ayah {{number}}",
+  riwayat: { hafs: "Hafs", warsh: "Warsh", qalun: "Qalun", duri: "Ad-Duri" },
+  chains: { hafs: "From Asim", warsh: "From Nafi", qalun: "From Nafi", duri: "From Abu Amr" },
+  search: {
+    label: "Search the Quran",
+    placeholder: "Surah, 2:255 or words",
+    clear: "Clear the search",
+    none: "No results",
+    noneHint: "Try a surah’s name, a reference such as 2:255, or fewer words.",
+    more: "There are more results. Add a word to narrow them.",
+  },
+  bookmarks: {
+    add: "Bookmark",
+    remove: "Remove bookmark",
+    delete: "Delete bookmark {{reference}}",
+    added: "Bookmark saved",
+    removed: "Bookmark deleted",
+    none: "No bookmarks yet",
+    noneHint: "Tap an ayah as you read and choose Bookmark.",
+  },
+  copy: "Copy",
+  copied: "Ayah copied",
+  copyFailed: "Couldn’t copy.",
+  ayahHint: "Opens the ayah’s actions",
+  nextSurah: "Next surah: {{name}}",
+  footnotes: "Translator’s notes",
+  incomplete: "Part of this verse is missing from this translation.",
+  failed: {
+    title: "Couldn’t open the Quran",
+    text: "Your bookmarks and progress are still saved.",
+  },
+  settings: {
+    title: "Quran settings",
+    summary: "Riwaya, translation and reciter",
+    riwaya: "Riwaya",
+    translation: "Translation",
+    noTranslation: "No translation",
+    size: "Text size",
+  },
+};

@@ -1,0 +1,51 @@
+import type { Strings } from "../../strings";
+import type * as pt from "../pt";
+
+export const recitation: Strings<typeof pt.recitation> = {
+  reciter: "Reciter",
+  playFromHere: "Play from here",
+  listen: "Listen to the recitation",
+  play: "Play",
+  pause: "Pause",
+  next: "Next ayah",
+  previous: "Previous ayah",
+  close: "Close the player",
+  follow: "Back to the recitation",
+  otherRiwaya: "The recitation is in {{recited}}; the text is in {{shown}}.",
+  repeat: {
+    title: "Repeat",
+    current: "Repeat: {{mode}}",
+    off: "Off",
+    ayah: "This ayah",
+    range: "A range",
+    surah: "The surah",
+    from: "From ayah",
+    to: "To ayah",
+    apply: "Repeat this range",
+    outOfRange: "Type a number from {{min}} to {{max}}.",
+  },
+  problems: {
+    offline: "Audio needs connection.",
+    unavailable: "This recitation isn’t available on the mosque’s server.",
+    lowStorage: "There isn’t enough space on your phone. Free some and try again.",
+    interrupted: "The audio was interrupted. Try again.",
+  },
+  downloads: {
+    title: "Downloads",
+    summary: "To listen offline",
+    count: "{{done}} of {{total}} surahs",
+    all: "Download all",
+    cancelAll: "Cancel all",
+    deleteAll: "Delete all",
+    confirm: "Delete all audio by {{name}} ({{size}})? You can download it again.",
+    actions: {
+      none: "Download {{name}}",
+      downloading: "Cancel {{name}}",
+      done: "Delete {{name}}",
+      failed: "Retry {{name}}",
+    },
+    waiting: "Waiting",
+    failed: "Incomplete",
+    mayBeCleared: "Audio stays out of backups, and the system may clear it when space runs low.",
+  },
+};

@@ -1,0 +1,56 @@
+import type { Strings } from "../../strings";
+import type * as pt from "../pt";
+
+export const quran: Strings<typeof pt.quran> = {
+  sections: { surahs: "Sourates", juz: "Juz", bookmarks: "Signets" },
+  continue: "Reprendre la lecture",
+  ayahs_one: "{{count}} verset",
+  ayahs_other: "{{count}} versets",
+  revelation: { meccan: "Mecquoise", medinan: "Médinoise" },
+  juz: "Juz {{number}}",
+  page: "Page {{number}}",
+  ayah: "Verset {{number}}",
+  riwayat: { hafs: "Hafs", warsh: "Warsh", qalun: "Qaloun", duri: "Ad-Douri" },
+  chains: {
+    hafs: "D’après Asim",
+    warsh: "D’après Nafi",
+    qalun: "D’après Nafi",
+    duri: "D’après Abou Amr",
+  },
+  search: {
+    label: "Rechercher dans le Coran",
+    placeholder: "Sourate, 2:255 ou mots",
+    clear: "Effacer la recherche",
+    none: "Aucun résultat",
+    noneHint: "Essayez le nom d’une sourate, une référence comme 2:255, ou moins de mots.",
+    more: "Il y a d’autres résultats. Ajoutez un mot pour les réduire.",
+  },
+  bookmarks: {
+    add: "Ajouter un signet",
+    remove: "Retirer le signet",
+    delete: "Supprimer le signet {{reference}}",
+    added: "Signet enregistré",
+    removed: "Signet supprimé",
+    none: "Pas encore de signet",
+    noneHint: "Touchez un verset pendant la lecture pour y ajouter un signet.",
+  },
+  copy: "Copier",
+  copied: "Verset copié",
+  copyFailed: "Impossible de copier.",
+  ayahHint: "Ouvre les actions du verset",
+  nextSurah: "Sourate suivante\u00A0: {{name}}",
+  footnotes: "Notes du traducteur",
+  incomplete: "Une partie de ce verset manque dans cette traduction.",
+  failed: {
+    title: "Impossible d’ouvrir le Coran",
+    text: "Vos signets et votre progression sont toujours enregistrés.",
+  },
+  settings: {
+    title: "Réglages du Coran",
+    summary: "Riwaya, traduction et récitateur",
+    riwaya: "Riwaya",
+    translation: "Traduction",
+    noTranslation: "Sans traduction",
+    size: "Taille du texte",
+  },
+};
