@@ -161,6 +161,7 @@ export const TYPOGRAPHY = {
   small: { fontSize: 14, lineHeight: 20 },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
   caption: { fontSize: 12, lineHeight: 16 },
+  tiny: { fontSize: 11, lineHeight: 14 },
   label: { fontSize: 12, lineHeight: 16, fontWeight: "700", textTransform: "uppercase" },
 } as const satisfies Record<string, TextStyle>;
 
