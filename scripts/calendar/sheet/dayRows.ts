@@ -17,11 +17,9 @@ export interface DateCell extends Cell {
 /** A lone time is a note if a word explains it, as in "Jumu'ah | 13:50", and else a damaged day. */
 export function isDayRow(row: Row, table: Table): boolean {
   const column = columnFor(table, "date");
-  return (
-    holdsADay(row.cells) ||
-    (column && parseDate(textAt(row, column.index))?.day) !== undefined ||
-    (row.cells.some(parseTime) && !row.cells.some((text) => WORDS_ONLY.test(text)))
-  );
+  const date = column && parseDate(textAt(row, column.index));
+  if (date?.day !== undefined || holdsADay(row.cells)) return true;
+  return row.cells.some(parseTime) && !row.cells.some((text) => WORDS_ONLY.test(text));
 }
 
 export function readDateCells(table: Table, rows: readonly Row[], problems: string[]): DateCell[] {
