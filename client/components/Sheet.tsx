@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
-import { Directed } from "./Directed";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 
 interface SheetProps {
@@ -18,54 +18,36 @@ interface SheetProps {
 /** A bottom sheet, open while mounted. It fades in, so it suits reduced motion as it is. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, direction } = useTheme();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      {/* A Modal doesn't inherit the app's direction. */}
-      <Directed direction={direction} style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.card }]}
+    <Overlay onClose={onClose} style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+      <View style={[styles.sheet, { backgroundColor: colors.card }]}>
+        <Row style={styles.header}>
+          <AppText role="heading" variant="subheading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="x" look="inset" size={36} label={t("common.close")} onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
         >
-          <Row style={styles.header}>
-            <AppText role="heading" variant="subheading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="x"
-              look="inset"
-              size={36}
-              label={t("common.close")}
-              onPress={onClose}
-            />
-          </Row>
-          <ScrollView
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </Directed>
-    </Modal>
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: "flex-end" },
-  sheet: { maxHeight: "88%", borderTopStartRadius: RADIUS.xl, borderTopEndRadius: RADIUS.xl },
+  scrim: { justifyContent: "flex-end" },
+  sheet: {
+    flexShrink: 1,
+    maxHeight: "88%",
+    borderTopStartRadius: RADIUS.xl,
+    borderTopEndRadius: RADIUS.xl,
+  },
   header: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   title: { flex: 1 },
   content: { gap: SPACING.xs, paddingHorizontal: SIZE.gutter },

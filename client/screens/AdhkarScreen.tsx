@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AdhkarUnavailable } from "@/components/adhkar/AdhkarUnavailable";
 import { CategoryCard } from "@/components/adhkar/CategoryCard";
 import { AppText } from "@/components/AppText";
+import { NotLoaded } from "@/components/NotLoaded";
 import { Screen } from "@/components/Screen";
 import { ScreenScroll } from "@/components/ScreenScroll";
-import { Spinner } from "@/components/Spinner";
 import { TabHeader } from "@/components/TabHeader";
 import { SPACING } from "@/constants/theme";
 import { useRuntime } from "@/contexts/RuntimeContext";
@@ -24,8 +23,7 @@ export function AdhkarScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t("common.tabs.adhkar")} />
-      {adhkar.status === "loading" && <Spinner />}
-      {adhkar.status === "failed" && <AdhkarUnavailable onRetry={adhkar.retry} />}
+      {adhkar.status !== "ready" && <NotLoaded subject="adhkar" loaded={adhkar} />}
       {adhkar.status === "ready" && (
         <ScreenScroll>
           <View style={styles.grid}>

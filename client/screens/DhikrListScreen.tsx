@@ -1,11 +1,10 @@
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AdhkarUnavailable } from "@/components/adhkar/AdhkarUnavailable";
 import { DhikrList } from "@/components/adhkar/DhikrList";
 import { DhikrListHeader } from "@/components/adhkar/DhikrListHeader";
 import { BackHeader } from "@/components/BackHeader";
+import { NotLoaded } from "@/components/NotLoaded";
 import { Screen } from "@/components/Screen";
-import { Spinner } from "@/components/Spinner";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useLoaded } from "@/hooks/useLoaded";
 import { useWhileVisible } from "@/hooks/useWhileVisible";
@@ -23,7 +22,7 @@ export function DhikrListScreen({ route }: ScreenProps<"DhikrList">): ReactEleme
     return (
       <Screen>
         <BackHeader title={title} />
-        {adhkar.status === "loading" ? <Spinner /> : <AdhkarUnavailable onRetry={adhkar.retry} />}
+        <NotLoaded subject="adhkar" loaded={adhkar} />
       </Screen>
     );
   }

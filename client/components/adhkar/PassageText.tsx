@@ -7,7 +7,7 @@ import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Directed } from "../Directed";
 import { Divider } from "../Divider";
-import { RecitedText } from "./RecitedText";
+import { RecitedText } from "../RecitedText";
 
 /** Enough to keep each of the last three surahs whole. */
 const AYAHS_PER_PARAGRAPH = 6;
@@ -29,10 +29,10 @@ export function PassageText({ passage }: { passage: Passage }): ReactElement {
 
   return (
     <>
-      {basmala && <RecitedText text={basmala.text} fontFamily={fontFamily} />}
+      {basmala && <RecitedText centered text={basmala.text} fontFamily={fontFamily} />}
       {shown.map((ayahs, index) => (
         <Fragment key={index}>
-          <RecitedText text={ayahs.map(withOrnament).join(" ")} fontFamily={fontFamily} />
+          <RecitedText centered text={ayahs.map(withOrnament).join(" ")} fontFamily={fontFamily} />
           {translation && (
             <>
               <Divider />

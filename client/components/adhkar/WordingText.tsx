@@ -8,7 +8,7 @@ import type { Wording } from "@/types/adhkar";
 import { AppText } from "../AppText";
 import { Directed } from "../Directed";
 import { Divider } from "../Divider";
-import { RecitedText } from "./RecitedText";
+import { RecitedText } from "../RecitedText";
 
 export function WordingText({ wording }: { wording: Wording }): ReactElement {
   const language = useSetting("language");
@@ -17,7 +17,7 @@ export function WordingText({ wording }: { wording: Wording }): ReactElement {
 
   return (
     <>
-      <RecitedText text={wording.arabic} fontFamily={ARABIC_FONT} />
+      <RecitedText centered text={wording.arabic} fontFamily={ARABIC_FONT} />
       {(showsTransliteration || showsTranslation) && (
         <Directed direction="ltr" style={styles.aids}>
           <Divider />

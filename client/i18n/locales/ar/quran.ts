@@ -3,6 +3,7 @@ import type * as pt from "../pt";
 
 export const quran: Strings<typeof pt.quran> = {
   sections: { surahs: "السور", juz: "الأجزاء", bookmarks: "العلامات" },
+  surahTitle: "سورة {{name}}",
   continue: "متابعة القراءة",
   ayahs_zero: "{{count}} آية",
   ayahs_one: "آية واحدة",

@@ -3,6 +3,7 @@ import type * as pt from "../pt";
 
 export const quran: Strings<typeof pt.quran> = {
   sections: { surahs: "Surahs", juz: "Juz", bookmarks: "Bookmarks" },
+  surahTitle: "Surah {{name}}",
   continue: "Continue reading",
   ayahs_one: "{{count}} ayah",
   ayahs_other: "{{count}} ayahs",

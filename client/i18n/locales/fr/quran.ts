@@ -3,6 +3,7 @@ import type * as pt from "../pt";
 
 export const quran: Strings<typeof pt.quran> = {
   sections: { surahs: "Sourates", juz: "Juz", bookmarks: "Signets" },
+  surahTitle: "Sourate {{name}}",
   continue: "Reprendre la lecture",
   ayahs_one: "{{count}} verset",
   ayahs_other: "{{count}} versets",

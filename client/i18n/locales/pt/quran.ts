@@ -1,5 +1,6 @@
 export const quran = {
   sections: { surahs: "Suras", juz: "Juz", bookmarks: "Marcadores" },
+  surahTitle: "Sura {{name}}",
   continue: "Continuar a ler",
   ayahs_one: "{{count}} versículo",
   ayahs_other: "{{count}} versículos",
