@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { ChoiceRow } from "./ChoiceRow";
 import type { IconName } from "./Icon";
 import type { Choice } from "./Segmented";
@@ -9,6 +9,7 @@ interface ChoiceCardProps<Option> extends Choice<Option> {
   icon: IconName;
   title: string;
   detailOf?(option: Option): string | undefined;
+  children?: ReactNode;
 }
 
 /** A setting with many options: shows the chosen one, and opens a sheet of them all. */
@@ -20,6 +21,7 @@ export function ChoiceCard<Option>({
   labelOf,
   detailOf,
   onChange,
+  children,
 }: ChoiceCardProps<Option>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
@@ -35,7 +37,9 @@ export function ChoiceCard<Option>({
         title={title}
         subtitle={labelOf(value)}
         onPress={() => setIsOpen(true)}
-      />
+      >
+        {children}
+      </SettingCard>
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           {options.map((option, index) => (

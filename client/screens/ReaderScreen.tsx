@@ -16,11 +16,12 @@ import { useLoaded } from "@/hooks/useLoaded";
 import { useEdition, useQuranChoice } from "@/hooks/useQuranChoice";
 import { useReadingPlace } from "@/hooks/useReadingPlace";
 import { useSetting } from "@/hooks/useSetting";
+import { useWhileVisible } from "@/hooks/useWhileVisible";
 import type { ScreenProps } from "@/types/navigation";
 
-export function ReaderScreen({ navigation, route }: ScreenProps<"Reader">): ReactElement {
+function Reader({ navigation, route }: ScreenProps<"Reader">): ReactElement {
   const { t } = useTranslation();
-  const { player, quran } = useRuntime();
+  const { device, player, quran } = useRuntime();
   const { surah } = route.params;
   const edition = useHeldWhileCovered(useEdition());
   const fontSize = useHeldWhileCovered(useQuranChoice("fontSize"));
@@ -30,6 +31,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<"Reader">): Reac
   );
   const passage = loaded.status === "ready" ? loaded.value : undefined;
   const row = passage?.ayahs[ayah - 1];
+  useWhileVisible(device.system.keepAwake);
 
   return (
     <Screen fill="card">
@@ -68,6 +70,12 @@ export function ReaderScreen({ navigation, route }: ScreenProps<"Reader">): Reac
       )}
     </Screen>
   );
+}
+
+export function ReaderScreen(props: ScreenProps<"Reader">): ReactElement {
+  const { surah, ayah } = props.route.params;
+  // The player can send an open reader to another place, where it starts afresh.
+  return <Reader key={`${surah}:${ayah}`} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -14,11 +14,13 @@ export interface Query {
   numbers: number[];
 }
 
+export function withWesternDigits(text: string): string {
+  // Both runs of digits start at a multiple of 16.
+  return text.replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 export function parseQuery(input: string): Query {
-  const text = input
-    .replace(DIRECTION_MARKS, "")
-    // Both runs of digits start at a multiple of 16.
-    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  const text = withWesternDigits(input.replace(DIRECTION_MARKS, ""));
   const match = CLOSING_NUMBERS.exec(text);
   if (!match) return { words: text, numbers: [] };
   return { words: text.slice(0, match.index), numbers: match.slice(1).filter(Boolean).map(Number) };

@@ -37,7 +37,7 @@ export const recitation: Strings<typeof pt.recitation> = {
     all: "تنزيل الكل",
     cancelAll: "إلغاء الكل",
     deleteAll: "حذف الكل",
-    confirm: "هل تريد حذف كل تلاوات {{name}} ({{size}})؟ يمكنك تنزيلها من جديد.",
+    confirm: "هل تريد حذف كل تلاوات {{name}}؟ يمكنك تنزيلها من جديد.",
     actions: {
       none: "تنزيل تلاوة {{name}}",
       downloading: "إلغاء تنزيل تلاوة {{name}}",

@@ -37,7 +37,7 @@ export const recitation: Strings<typeof pt.recitation> = {
     all: "Download all",
     cancelAll: "Cancel all",
     deleteAll: "Delete all",
-    confirm: "Delete all audio by {{name}} ({{size}})? You can download it again.",
+    confirm: "Delete all audio by {{name}}? You can download it again.",
     actions: {
       none: "Download {{name}}",
       downloading: "Cancel {{name}}",

@@ -37,7 +37,7 @@ export const recitation: Strings<typeof pt.recitation> = {
     all: "Tout télécharger",
     cancelAll: "Tout annuler",
     deleteAll: "Tout supprimer",
-    confirm: "Supprimer tout l’audio de {{name}} ({{size}})\u00A0? Vous pourrez le retélécharger.",
+    confirm: "Supprimer tout l’audio de {{name}}\u00A0? Vous pourrez le retélécharger.",
     actions: {
       none: "Télécharger {{name}}",
       downloading: "Annuler {{name}}",

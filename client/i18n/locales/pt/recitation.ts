@@ -34,7 +34,7 @@ export const recitation = {
     all: "Transferir tudo",
     cancelAll: "Cancelar tudo",
     deleteAll: "Apagar tudo",
-    confirm: "Apagar todo o áudio de {{name}} ({{size}})? Pode voltar a transferi-lo.",
+    confirm: "Apagar todo o áudio de {{name}}? Pode voltar a transferi-lo.",
     actions: {
       none: "Transferir {{name}}",
       downloading: "Cancelar {{name}}",
