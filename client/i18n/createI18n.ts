@@ -5,15 +5,13 @@ import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-pluralrules/locale-data/fr.js";
 import "@formatjs/intl-pluralrules/locale-data/pt-PT.js";
 import { createInstance, type i18n as I18n } from "i18next";
+import { LANGUAGES } from "@/types/language";
 import { LANGUAGE_TAGS } from "./languages";
-import * as ar from "./locales/ar";
-import * as en from "./locales/en";
-import * as fr from "./locales/fr";
-import * as pt from "./locales/pt";
+import { STRINGS } from "./locales";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof pt };
+    resources: { translation: typeof STRINGS.pt };
   }
 }
 
@@ -25,12 +23,9 @@ export function createI18n(): I18n {
     load: "currentOnly",
     initAsync: false,
     interpolation: { escapeValue: false },
-    resources: {
-      [LANGUAGE_TAGS.pt]: { translation: pt },
-      [LANGUAGE_TAGS.en]: { translation: en },
-      [LANGUAGE_TAGS.ar]: { translation: ar },
-      [LANGUAGE_TAGS.fr]: { translation: fr },
-    },
+    resources: Object.fromEntries(
+      LANGUAGES.map((language) => [LANGUAGE_TAGS[language], { translation: STRINGS[language] }]),
+    ),
   });
   return i18n;
 }

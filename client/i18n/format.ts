@@ -6,34 +6,40 @@ import type { CivilDate } from "@/types/time";
 
 // Dates are spelled from our own strings, since a phone's Arabic locale may be on another calendar.
 
+type NameList = "months" | "shortMonths" | "weekdays" | "shortWeekdays" | "hijriMonths";
+
+export function nameIn(t: TFunction, list: NameList, index: number): string {
+  return t(`dates.${list}.${index}`, { defaultValue: "" });
+}
+
 export function formatDate(t: TFunction, date: CivilDate): string {
   const { year, month, day } = dateParts(date);
-  return t("dates.long", { day, month: t(`dates.months.${month - 1}`), year });
+  return t("dates.long", { day, month: nameIn(t, "months", month - 1), year });
 }
 
 export function formatDateWithWeekday(t: TFunction, date: CivilDate): string {
-  const weekday = t(`dates.weekdays.${weekdayOf(date)}`);
+  const weekday = nameIn(t, "weekdays", weekdayOf(date));
   return t("dates.withWeekday", { weekday, date: formatDate(t, date) });
 }
 
 export function formatDayAndMonth(t: TFunction, date: CivilDate): string {
   const { month, day } = dateParts(date);
-  return `${day} ${t(`dates.shortMonths.${month - 1}`)}`;
+  return `${day} ${nameIn(t, "shortMonths", month - 1)}`;
 }
 
 export function formatShortDate(t: TFunction, date: CivilDate): string {
-  const weekday = t(`dates.shortWeekdays.${weekdayOf(date)}`);
+  const weekday = nameIn(t, "shortWeekdays", weekdayOf(date));
   return t("dates.withWeekday", { weekday, date: formatDayAndMonth(t, date) });
 }
 
 export function formatMonth(t: TFunction, date: CivilDate): string {
   const { year, month } = dateParts(date);
-  const text = t("dates.monthAndYear", { month: t(`dates.months.${month - 1}`), year });
+  const text = t("dates.monthAndYear", { month: nameIn(t, "months", month - 1), year });
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function formatHijriMonth(t: TFunction, { year, month }: HijriMonth): string {
-  return `${t(`dates.hijriMonths.${month - 1}`)} ${year}`;
+  return `${nameIn(t, "hijriMonths", month - 1)} ${year}`;
 }
 
 export function formatHijriDate(t: TFunction, date: HijriDate): string {

@@ -33,10 +33,9 @@ export async function generateFiles(manifest: Manifest, found: FoundSources): Pr
     credits: parts.flatMap(({ credits }) => credits),
   };
 
-  // JSON is imported as code, and only the iOS project takes the clips.
-  const clips = recordings.map(({ sound }) => sound.clipFile);
+  // JSON is imported as code, and sounds go into the native projects.
   const assets = Object.keys(files).filter(
-    (path) => !path.endsWith(".json") && !clips.includes(path),
+    (path) => !path.endsWith(".json") && !path.startsWith("sounds/"),
   );
   return {
     ...files,

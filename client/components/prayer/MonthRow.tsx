@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from "@/constants/theme";
 import { dateParts, FRIDAY, weekdayOf } from "@/domain/civilDate";
 import { clockTimeIn } from "@/domain/zonedTime";
 import { useTheme } from "@/hooks/useTheme";
-import { formatDateWithWeekday } from "@/i18n/format";
+import { formatDateWithWeekday, nameIn } from "@/i18n/format";
 import { TIMES_OF_DAY, type DayTimes } from "@/types/prayer";
 import { CellText } from "../CellText";
 
@@ -72,7 +72,7 @@ export function MonthRow({ day, timeZone, isToday }: MonthRowProps): ReactElemen
           {dateParts(day.date).day + markOf(day)}
         </CellText>
         <CellText variant="tiny" tone={dayInk}>
-          {t(`dates.shortWeekdays.${weekday}`)}
+          {nameIn(t, "shortWeekdays", weekday)}
         </CellText>
       </View>
       {times.map(({ name, time }) => (

@@ -7,6 +7,8 @@ import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "../AppText";
 import { Picture } from "../pictures/Picture";
 
+const POINTS = ["north", "east", "south", "west"] as const;
+
 function ticks(everyDegrees: number, innerRadius: number, outerRadius: number): string {
   return Array.from({ length: 360 / everyDegrees }, (_, index) => {
     const angle = toRadians(index * everyDegrees);
@@ -43,9 +45,9 @@ export const DialFace = memo(function DialFace({ size, bearing }: DialFaceProps)
         </G>
         <Circle r={10} fill={colors.card} stroke={colors.gold} strokeWidth={4} />
       </Svg>
-      {[0, 1, 2, 3].map((quarter) => (
+      {POINTS.map((point, quarter) => (
         <View
-          key={quarter}
+          key={point}
           style={[
             styles.spoke,
             { paddingTop: size * 0.06, transform: [{ rotate: `${quarter * 90}deg` }] },
@@ -53,10 +55,10 @@ export const DialFace = memo(function DialFace({ size, bearing }: DialFaceProps)
         >
           <AppText
             variant="bodyStrong"
-            tone={quarter === 0 ? "goldText" : "textSecondary"}
+            tone={point === "north" ? "goldText" : "textSecondary"}
             allowFontScaling={false}
           >
-            {t(`qibla.points.${quarter}`)}
+            {t(`qibla.points.${point}`)}
           </AppText>
         </View>
       ))}

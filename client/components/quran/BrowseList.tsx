@@ -58,7 +58,7 @@ export function BrowseList(): ReactElement {
             options={SECTIONS}
             value={section}
             labelOf={(option) => t(`quran.sections.${option}`)}
-            onChange={setSection}
+            onChange={(option) => setSection(option)}
           />
         </View>
       }

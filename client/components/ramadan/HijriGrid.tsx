@@ -6,7 +6,7 @@ import { dateParts, FRIDAY, weekdayOf } from "@/domain/civilDate";
 import { eventOn } from "@/domain/hijri/events";
 import { useTheme } from "@/hooks/useTheme";
 import { useTimetable, useToday } from "@/hooks/useTimetable";
-import { formatDateWithWeekday, formatDayAndMonth, formatHijriDate } from "@/i18n/format";
+import { formatDateWithWeekday, formatDayAndMonth, formatHijriDate, nameIn } from "@/i18n/format";
 import type { CivilDate } from "@/types/time";
 import { CellText } from "../CellText";
 
@@ -66,7 +66,7 @@ export function HijriGrid({ dates }: { dates: CivilDate[] }): ReactElement {
             tone={weekday === FRIDAY ? "primary" : "textSecondary"}
             style={styles.cell}
           >
-            {t(`dates.shortWeekdays.${weekday}`)}
+            {nameIn(t, "shortWeekdays", weekday)}
           </CellText>
         ))}
       </View>

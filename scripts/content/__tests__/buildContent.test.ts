@@ -48,11 +48,11 @@ describe("buildContent", () => {
     expect(listFiles(options.outputFolder)).toEqual([]);
   });
 
-  it("gives Metro the whole recording, but not the iOS clip or the JSON", async () => {
+  it("gives Metro the texts, but not the sounds or the JSON", async () => {
     const options = project({ "adhan/ours.mp3": MP3 });
     await buildContent(options);
-    expect(built(options, "modules.ts")).toContain('require("./sounds/ours_full.mp3")');
-    expect(built(options, "modules.ts")).not.toMatch(/_clip\.wav|\.json"/);
+    expect(built(options, "modules.ts")).toContain('require("./quran/hafs.jsonl")');
+    expect(built(options, "modules.ts")).not.toMatch(/sounds\/|\.json"/);
   });
 
   it("builds again only once an input has changed", async () => {

@@ -20,5 +20,5 @@ export const qibla: Strings<typeof pt.qibla> = {
   noCompass: "This phone has no compass. Measure the angle clockwise from north.",
   nearPole: "No compass works this close to a magnetic pole. Measure the angle from north.",
   atKaaba: "You are at the Kaaba. Turn to face it.",
-  points: ["N", "E", "S", "W"],
+  points: { north: "N", east: "E", south: "S", west: "W" },
 };

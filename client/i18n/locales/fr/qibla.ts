@@ -22,5 +22,5 @@ export const qibla: Strings<typeof pt.qibla> = {
   nearPole:
     "Aucune boussole ne fonctionne si près d’un pôle magnétique. Mesurez l’angle depuis le nord.",
   atKaaba: "Vous êtes près de la Kaaba. Tournez-vous vers elle.",
-  points: ["N", "E", "S", "O"],
+  points: { north: "N", east: "E", south: "S", west: "O" },
 };

@@ -19,5 +19,5 @@ export const qibla = {
   nearPole:
     "Tão perto de um polo magnético nenhuma bússola funciona. Meça o ângulo a partir do norte.",
   atKaaba: "Está junto à Caaba. Vire-se para ela.",
-  points: ["N", "E", "S", "O"],
+  points: { north: "N", east: "E", south: "S", west: "O" },
 };
