@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { runCommand } from "../scripts/content/runCommand";
+import { EXPO_CLI, EXPO_OFFLINE } from "../scripts/expo";
 import { createMediaHandler } from "./media/mediaHandler";
 
 runCommand(async () => {
@@ -16,12 +17,11 @@ runCommand(async () => {
   console.log(`Sample media:    http://localhost:${mediaPort}/calendar.json`);
   const metro = spawn(
     process.execPath,
-    [require.resolve("expo/bin/cli"), "start", "dev", "--port", port, ...process.argv.slice(2)],
+    [EXPO_CLI, "start", "dev", "--port", port, ...process.argv.slice(2)],
     {
       stdio: "inherit",
       env: {
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
+        ...EXPO_OFFLINE,
         ...process.env,
         EXPO_PUBLIC_MEDIA_PORT: mediaPort,
       },
