@@ -6,6 +6,7 @@ const SLOW_SUITES = ["test/browser/**", "test/native/**", "test/reference/**"];
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("client", import.meta.url)) } },
   test: {
+    setupFiles: "test/support/setupVitest.ts",
     testTimeout: 60_000,
     hookTimeout: 600_000,
     projects: [

@@ -58,7 +58,8 @@ export function MessageToast(): ReactElement {
     AccessibilityInfo.announceForAccessibility(message.text);
   }, [message]);
 
-  return <Toast config={CONFIG} topOffset={top + SPACING.sm} />;
+  // Below the header, so that the back button stays within reach.
+  return <Toast config={CONFIG} topOffset={top + SIZE.header} />;
 }
 
 const styles = StyleSheet.create({

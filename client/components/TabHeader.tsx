@@ -22,6 +22,6 @@ export function TabHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: SIZE.gutter, paddingTop: SPACING.sm },
+  header: { minHeight: SIZE.header, paddingHorizontal: SIZE.gutter, paddingTop: SPACING.sm },
   title: { flex: 1 },
 });

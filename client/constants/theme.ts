@@ -145,6 +145,7 @@ export const SIZE = {
   touchTarget: 44,
   input: 48,
   button: 52,
+  header: 64,
   tabBar: 64,
 } as const;
 

@@ -10,24 +10,28 @@ export function prepareAudio(): Promise<void> {
   });
 }
 
-function phaseOf(status: AudioPlaylistStatus): QueueStatus["phase"] {
+function phaseOf(status: AudioPlaylistStatus, isAdvancing: boolean): QueueStatus["phase"] {
   // Android's `error` is missing from the library's types.
   if ("error" in status && status.error) return "failed";
   if (status.didJustFinish) return "finished";
-  if (status.isBuffering || !status.isLoaded) return "waiting";
-  return status.playing ? "playing" : "paused";
+  if (status.isBuffering && !isAdvancing) return "waiting";
+  if (status.playing) return "playing";
+  return status.isLoaded ? "paused" : "waiting";
 }
 
 export function openQueue({ uris, loops, onStatus }: QueueOptions): AudioQueue {
   const playlist = createAudioPlaylist({ sources: uris, loop: loops ? "all" : "none" });
   let isOnLockScreen = false;
+  let seconds = 0;
 
   const subscription = playlist.addListener("playlistStatusUpdate", (status) => {
     // Statuses arrive late. One from before a skip or a removal would point at the wrong file.
     const isOutdated =
       status.trackCount !== playlist.trackCount || status.currentIndex !== playlist.currentIndex;
     if (isOutdated) return;
-    onStatus({ index: status.currentIndex, phase: phaseOf(status), seconds: status.currentTime });
+    const phase = phaseOf(status, status.playing && status.currentTime > seconds);
+    seconds = status.currentTime;
+    onStatus({ index: status.currentIndex, phase, seconds });
   });
 
   return {

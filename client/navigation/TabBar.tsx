@@ -31,7 +31,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const isListening = useListening(Boolean);
 
   return (
-    <Dock onHeight={use(BottomTabBarHeightCallbackContext)}>
+    <Dock
+      fill={state.routes[state.index]?.name === "Qibla" ? "primaryTint" : "screen"}
+      onHeight={use(BottomTabBarHeightCallbackContext)}
+    >
       {isListening && <MiniPlayer />}
       <View role="tablist" style={[styles.pill, surface]}>
         {state.routes.map(({ key, name }, index) => {

@@ -56,22 +56,8 @@ export function Hero({ day, next, now }: HeroProps): ReactElement {
     <Card fill="hero" style={styles.hero}>
       <StarPattern tone="onHero" />
       <Row gap="xs" style={styles.top}>
-        <View
-          accessible
-          role="heading"
-          aria-label={`${t("prayer.next")}: ${name}`}
-          style={styles.next}
-        >
+        <View aria-hidden style={styles.badge}>
           <Chip icon="clock" text={t("prayer.next")} fill="heroChip" ink="heroAccent" />
-          <View style={styles.names}>
-            <AppText variant="title" tone="onHero" maxFontSizeMultiplier={1.4}>
-              {name}
-            </AppText>
-            <ArabicName
-              text={t(`prayer.names.${next.prayer}`, { lng: "ar" })}
-              tone="onHeroSecondary"
-            />
-          </View>
         </View>
         <IconButton
           icon="calendar"
@@ -88,6 +74,17 @@ export function Hero({ day, next, now }: HeroProps): ReactElement {
           onPress={() => navigation.navigate("AlertSettings")}
         />
       </Row>
+      <View
+        accessible
+        role="heading"
+        aria-label={`${t("prayer.next")}: ${name}`}
+        style={styles.names}
+      >
+        <AppText variant="title" tone="onHero" maxFontSizeMultiplier={1.4}>
+          {name}
+        </AppText>
+        <ArabicName text={t(`prayer.names.${next.prayer}`, { lng: "ar" })} tone="onHeroSecondary" />
+      </View>
       <HeroChips day={day} />
       <Row gap="xs">
         {isRamadan && <Picture name="crescent" size={40} />}
@@ -108,14 +105,16 @@ export function Hero({ day, next, now }: HeroProps): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { gap: SPACING.sm, paddingBottom: SPACING.md, overflow: "hidden" },
-  top: { alignItems: "flex-start", marginBottom: -SPACING.xs },
-  next: { flex: 1, alignItems: "flex-start" },
+  top: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  badge: { flex: 1, alignItems: "flex-start" },
   names: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACING.sm,
-    minHeight: 42,
+    minHeight: 40,
+    marginBottom: -SPACING.xs,
+    pointerEvents: "none",
   },
   countdown: { flex: 1 },
   centered: { justifyContent: "center" },

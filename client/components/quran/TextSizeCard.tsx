@@ -50,7 +50,7 @@ export function TextSizeCard(): ReactElement {
             fontSize={fontSize}
           />
           {sample.value.translation && (
-            <AppText variant="small" tone="textSecondary" centered>
+            <AppText variant="small" tone="textSecondary" centered numberOfLines={3}>
               {plainTranslation(sample.value.ayahs.flatMap((ayah) => ayah.translation))}
             </AppText>
           )}

@@ -89,7 +89,7 @@ export function AyahList({ passage, fontSize, initialAyah, onMove }: AyahListPro
           </View>
         }
       />
-      <Dock onHeight={setDockHeight}>
+      <Dock fill="card" onHeight={setDockHeight}>
         {hasWandered && (
           <Button
             compact
