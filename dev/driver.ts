@@ -4,7 +4,11 @@ const CONTROLS = ["button", "radio", "switch", "tab"].map((role) => `[role="${ro
 
 /** The control on screen with this name, or with a name that a pattern matches. */
 export function control(page: Page, name: string | RegExp): Locator {
-  return page.getByLabel(name, { exact: true }).and(page.locator(`:is(${CONTROLS}):not([aria-hidden="true"] *)`)).filter({ visible: true }).last();
+  return page
+    .getByLabel(name, { exact: true })
+    .and(page.locator(`:is(${CONTROLS}):not([aria-hidden="true"] *)`))
+    .filter({ visible: true })
+    .last();
 }
 
 export async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {

@@ -5,7 +5,12 @@ import { createScratchFolder, runExpo } from "../scripts/expo";
 import { serveOnLoopback, type Loopback } from "../test/support/loopback";
 import { createMediaHandler, sendFile } from "./media/mediaHandler";
 
-const TYPES: Record<string, string> = { ".html": "text/html", ".js": "text/javascript", ".css": "text/css", ".wasm": "application/wasm" };
+const TYPES: Record<string, string> = {
+  ".html": "text/html",
+  ".js": "text/javascript",
+  ".css": "text/css",
+  ".wasm": "application/wasm",
+};
 
 /** The year that scripts and tests set the preview's clock to. */
 const SAMPLE_YEAR = 2027;
@@ -14,7 +19,12 @@ const SAMPLE_YEAR = 2027;
 export async function servePreview(): Promise<Loopback> {
   const folder = createScratchFolder();
   runExpo(["export", "--platform", "web", "--output-dir", folder.path], "dev");
-  const files = new Map(listFiles(folder.path).map((path) => [`/${relative(folder.path, path).replaceAll("\\", "/")}`, readFileSync(path)]));
+  const files = new Map(
+    listFiles(folder.path).map((path) => [
+      `/${relative(folder.path, path).replaceAll("\\", "/")}`,
+      readFileSync(path),
+    ]),
+  );
   folder.remove();
 
   const media = createMediaHandler(SAMPLE_YEAR);

@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
-import { runCommand } from "../scripts/content/runCommand";
+import { runCommand } from "../scripts/runCommand";
 import { EXPO_CLI, EXPO_OFFLINE } from "../scripts/expo";
 import { createMediaHandler } from "./media/mediaHandler";
 

@@ -7,7 +7,11 @@ export const EXPO_CLI = resolve("node_modules/expo/bin/cli");
 export const EXPO_OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 export function runExpo(args: string[], cwd: string = "."): void {
-  execFileSync(process.execPath, [EXPO_CLI, ...args], { cwd, env: { ...process.env, ...EXPO_OFFLINE, NODE_ENV: "production" }, stdio: "pipe" });
+  execFileSync(process.execPath, [EXPO_CLI, ...args], {
+    cwd,
+    env: { ...process.env, ...EXPO_OFFLINE, NODE_ENV: "production" },
+    stdio: "pipe",
+  });
 }
 
 export interface ScratchFolder {

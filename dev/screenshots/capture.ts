@@ -6,7 +6,7 @@ import { LANGUAGE_TAGS } from "@/i18n/languages";
 import { forEachAtOnce } from "@/services/queue";
 import { LANGUAGES, type Language } from "@/types/language";
 import { launchChromium } from "../../scripts/chromium";
-import { runCommand } from "../../scripts/content/runCommand";
+import { runCommand } from "../../scripts/runCommand";
 import { press } from "../driver";
 import { servePreview } from "../servePreview";
 import { TOURS } from "./tours";
@@ -28,12 +28,18 @@ interface Shoot {
   tour: string;
 }
 
-async function capture(browser: Browser, url: string, { language, palette, size, tour }: Shoot): Promise<void> {
+async function capture(
+  browser: Browser,
+  url: string,
+  { language, palette, size, tour }: Shoot,
+): Promise<void> {
   const page = await browser.newPage({ viewport: SIZES[size] });
 
   async function shoot(name: string): Promise<void> {
     await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: `screenshots/${size}/${language}-${palette}/${tour}-${name}.png` });
+    await page.screenshot({
+      path: `screenshots/${size}/${language}-${palette}/${tour}-${name}.png`,
+    });
   }
 
   await TOURS[tour]?.({
@@ -43,7 +49,9 @@ async function capture(browser: Browser, url: string, { language, palette, size,
     surahName: (surah) => surahName(surah, language),
     press: (...names) => press(page, ...names),
     async open(parameters) {
-      await page.goto(`${url}/?${new URLSearchParams({ onboarded: "1", lang: language, ...PALETTES[palette], ...parameters })}`);
+      await page.goto(
+        `${url}/?${new URLSearchParams({ onboarded: "1", lang: language, ...PALETTES[palette], ...parameters })}`,
+      );
       await page.getByTestId("app").waitFor();
     },
     async shootWhole(name) {
@@ -57,7 +65,10 @@ async function capture(browser: Browser, url: string, { language, palette, size,
 }
 
 /** The choices that a comma-separated option names, or all of them. */
-function pick<Choice extends string>(choices: readonly Choice[], option: string | undefined): Choice[] {
+function pick<Choice extends string>(
+  choices: readonly Choice[],
+  option: string | undefined,
+): Choice[] {
   const unknown = option?.split(",").find((name) => !choices.some((choice) => choice === name));
   if (unknown) throw new Error(`"${unknown}" is not one of: ${choices.join(", ")}.`);
   return choices.filter((choice) => option?.split(",").includes(choice) ?? true);

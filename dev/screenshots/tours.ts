@@ -105,7 +105,10 @@ export const TOURS: Record<string, (camera: Camera) => Promise<void>> = {
     await press(t("common.tabs.quran"), surahName(2), t("recitation.listen"));
     await press(t("recitation.next"), t("recitation.next"));
     await shoot("player");
-    await press(t("recitation.repeat.current", { mode: t("recitation.repeat.off") }), t("recitation.repeat.range"));
+    await press(
+      t("recitation.repeat.current", { mode: t("recitation.repeat.off") }),
+      t("recitation.repeat.range"),
+    );
     await shoot("repeat");
     await press(t("recitation.repeat.apply"), t("common.back"));
     await shoot("bar");

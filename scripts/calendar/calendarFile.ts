@@ -1,7 +1,7 @@
 import { basename } from "node:path";
 import { parseCalendar } from "@/domain/calendar/parseCalendar";
 import type { OfficialCalendar } from "@/types/calendar";
-import { messageOf } from "../content/runCommand";
+import { messageOf } from "../runCommand";
 import { findRepeatedLists, findUnknownKeys } from "./checks/strayKeys";
 import type { DayProblem } from "./checks/types";
 import { readInput } from "./files";

@@ -3,7 +3,7 @@ import type { OfficialCalendar } from "@/types/calendar";
 import { describeInFile, formatCalendar, parseStrictly, readCalendarFile } from "./calendarFile";
 import { checkDays } from "./checks/checkDays";
 import type { DayProblem } from "./checks/types";
-import { writeAtomically } from "./files";
+import { writeAtomically } from "../writeAtomically";
 import { mergeCalendar } from "./merge";
 import type { Options } from "./options";
 import { refuseIfAny } from "./refusal";

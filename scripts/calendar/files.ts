@@ -1,5 +1,5 @@
-import { mkdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
-import { dirname, extname } from "node:path";
+import { readFile, stat } from "node:fs/promises";
+import { extname } from "node:path";
 import { Refusal } from "./refusal";
 
 const MAX_MEGABYTES = 10;
@@ -15,16 +15,4 @@ export async function readInput(path: string): Promise<Buffer> {
     throw new Refusal(`${path} is larger than ${MAX_MEGABYTES} MB.`);
   }
   return readFile(path);
-}
-
-/** A run that is cut short leaves the old file whole. */
-export async function writeAtomically(path: string, text: string): Promise<void> {
-  const draft = `${path}.${process.pid}.part`;
-  await mkdir(dirname(path), { recursive: true });
-  try {
-    await writeFile(draft, text, { flush: true });
-    await rename(draft, path);
-  } finally {
-    await rm(draft, { force: true });
-  }
 }

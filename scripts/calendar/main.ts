@@ -1,4 +1,4 @@
-import { runCommand } from "../content/runCommand";
+import { runCommand } from "../runCommand";
 import { runCalendar } from "./run";
 
 // npm runs scripts in the project's root, and keeps the folder that the user was in here.

@@ -1,5 +1,5 @@
 import { buildContent, describeMissing, projectBuild } from "./buildContent";
-import { runCommand } from "./runCommand";
+import { runCommand } from "../runCommand";
 
 runCommand(async () => {
   const { rebuilt, missing } = await buildContent(projectBuild());

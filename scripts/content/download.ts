@@ -1,7 +1,7 @@
 import { parseArgs } from "node:util";
 import { downloadMissing } from "./downloadMissing";
 import { listSources, readManifest } from "./manifest";
-import { runCommand } from "./runCommand";
+import { runCommand } from "../runCommand";
 import { SOURCE_FOLDERS } from "./sources";
 
 runCommand(async () => {

@@ -1,8 +1,8 @@
-import { mkdir, rename, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
 import axios from "axios";
+import { writeAtomically } from "../writeAtomically";
 import type { Source } from "./manifest";
-import { messageOf } from "./runCommand";
+import { messageOf } from "../runCommand";
 import { locate, sha256 } from "./sources";
 
 const MEGABYTE = 1_000_000;
@@ -38,7 +38,7 @@ export async function downloadMissing(
     if (!(await servers.get(host))) throw new Error(`${host} does not answer`);
     const bytes = await fetchBytes(url, stallMs);
     if (sha256(bytes) !== checksum) throw new Error("its checksum is not the manifest's");
-    await save(join(folder, file), bytes);
+    await writeAtomically(join(folder, file), bytes);
     done += 1;
     report(`[${done}/${missing.length}] ${file} (${(bytes.length / MEGABYTE).toFixed(1)} MB)`);
   }
@@ -71,11 +71,4 @@ async function fetchBytes(url: string, stallMs: number): Promise<Buffer> {
     maxContentLength: MAX_FILE_BYTES,
   });
   return response.data;
-}
-
-/** Under another name first, so that a killed download leaves no half file for the build. */
-async function save(path: string, bytes: Buffer): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(`${path}.part`, bytes);
-  await rename(`${path}.part`, path);
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { z } from "zod";
 import { RIWAYAT } from "@/types/quran";
-import { messageOf } from "./runCommand";
+import { messageOf } from "../runCommand";
 
 const MANIFEST_PATH = "scripts/content/manifest.json";
 

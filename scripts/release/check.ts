@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { loadProjectEnv } from "@expo/env";
 import type { Catalog } from "@/types/catalog";
 import { buildContent, projectBuild } from "../content/buildContent";
-import { runCommand } from "../content/runCommand";
+import { runCommand } from "../runCommand";
 import { parseJson } from "../content/sources";
 import { findProblems } from "./findProblems";
 

@@ -47,9 +47,7 @@ export function TranslatedVerses({ verses, direction }: TranslatedVersesProps): 
         ))}
       </Directed>
       {verses.some(({ incomplete }) => incomplete) && (
-        <AppText variant="caption" tone="warning">
-          {t("quran.incomplete")}
-        </AppText>
+        <Chip icon="alert-triangle" text={t("quran.incomplete")} fill="warningTint" ink="warning" />
       )}
       {/* The markers are too small for a thumb or a screen reader. */}
       {footnotes.length > 0 && (

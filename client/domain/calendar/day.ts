@@ -2,8 +2,11 @@ import type { CalendarDay, CalendarProblem } from "@/types/calendar";
 import { PRAYERS, TIMES_OF_DAY, type Prayer } from "@/types/prayer";
 import type { ClockTime } from "@/types/time";
 import { FRIDAY, isCivilDate, weekdayOf } from "../civilDate";
+import { minutesAhead } from "../clockMinutes";
 import { isRecord } from "../records";
 import { isClockTime } from "../zonedTime";
+
+const MAX_HOURS_AFTER_ISHA = 4;
 
 function notAClockTime(value: unknown): string {
   return value === undefined ? "is missing" : `${JSON.stringify(value)} is not HH:mm`;
@@ -12,6 +15,15 @@ function notAClockTime(value: unknown): string {
 /** A late Isha may be prayed after midnight, in the small hours of the next day. */
 export function isAfterMidnight(day: CalendarDay, prayer: Prayer, iqama: ClockTime): boolean {
   return prayer === "isha" && iqama < day.fajr;
+}
+
+function faultOfIqama(day: CalendarDay, prayer: Prayer, iqama: ClockTime): string | undefined {
+  if (iqama < day[prayer] && !isAfterMidnight(day, prayer, iqama)) {
+    return `${iqama} is before the prayer begins at ${day[prayer]}`;
+  }
+  return prayer === "isha" && minutesAhead(day.isha, iqama) > MAX_HOURS_AFTER_ISHA * 60
+    ? `${iqama} is more than ${MAX_HOURS_AFTER_ISHA} hours after Isha at ${day.isha}`
+    : undefined;
 }
 
 function readIqama(
@@ -28,14 +40,9 @@ function readIqama(
   for (const prayer of PRAYERS) {
     const time = value[prayer];
     if (time === undefined) continue;
-    if (!isClockTime(time)) {
-      dropped.push({ path: `${path}.${prayer}`, message: notAClockTime(time) });
-    } else if (time < day[prayer] && !isAfterMidnight(day, prayer, time)) {
-      const message = `${time} is before the prayer begins at ${day[prayer]}`;
-      dropped.push({ path: `${path}.${prayer}`, message });
-    } else {
-      iqama[prayer] = time;
-    }
+    const message = isClockTime(time) ? faultOfIqama(day, prayer, time) : notAClockTime(time);
+    if (message) dropped.push({ path: `${path}.${prayer}`, message });
+    else iqama[prayer] = String(time);
   }
   return iqama;
 }

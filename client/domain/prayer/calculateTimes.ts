@@ -1,14 +1,12 @@
-import { tzOffset } from "@date-fns/tz/tzOffset";
-import { Coordinates, HighLatitudeRule, PrayerTimes } from "adhan";
-import { millisecondsInMinute, minutesInDay } from "date-fns/constants";
+import { HighLatitudeRule, type CalculationParameters } from "adhan";
 import type { HijriCalendar } from "@/types/hijri";
 import type { MosqueCalculation } from "@/types/mosque";
 import type { Place } from "@/types/place";
-import { TIMES_OF_DAY, type Madhab, type Method, type Times } from "@/types/prayer";
+import type { Madhab, Method, Times } from "@/types/prayer";
 import type { CivilDate } from "@/types/time";
-import { addDays, dateParts } from "../civilDate";
+import { addDays } from "../civilDate";
 import { RAMADAN } from "../hijri/hijriCalendar";
-import { recordOf } from "../records";
+import { askAdhan } from "./askAdhan";
 import { parametersOf } from "./methods";
 
 /** Beyond it, adhan's default rule puts summer Isha at or after the next Fajr. */
@@ -16,7 +14,6 @@ const HIGH_LATITUDE = 48;
 /** Up to it, every method gives ordered times all year. */
 const ESTIMATE_LATITUDE = 62;
 const UMM_AL_QURA_RAMADAN_ISHA_MINUTES = 120;
-const MINUTES_PER_DEGREE = 4;
 
 export interface Calculation {
   place: Place;
@@ -31,14 +28,12 @@ export interface CalculatedDay {
   isPolarEstimate: boolean;
 }
 
-/** 1 in Samoa, Tonga and the like, whose calendar runs a day ahead of their longitude. */
-function daysAheadOfSun({ coordinates, timeZone }: Place, year: number): number {
-  const zoneMinutes = tzOffset(timeZone, new Date(Date.UTC(year, 0)));
-  return Math.round((zoneMinutes - coordinates.longitude * MINUTES_PER_DEGREE) / minutesInDay);
-}
-
-function timesAt(latitude: number, date: CivilDate, calculation: Calculation): Times {
-  const { place, method, madhab, mosqueCalculation, hijri } = calculation;
+function parametersAt(
+  latitude: number,
+  date: CivilDate,
+  calculation: Calculation,
+): CalculationParameters {
+  const { method, madhab, mosqueCalculation, hijri } = calculation;
   const parameters = parametersOf(method, mosqueCalculation);
   parameters.madhab = madhab;
   if (Math.abs(latitude) > HIGH_LATITUDE) {
@@ -47,18 +42,13 @@ function timesAt(latitude: number, date: CivilDate, calculation: Calculation): T
   if (method === "ummAlQura" && hijri.dateOf(date).month === RAMADAN) {
     parameters.ishaInterval = UMM_AL_QURA_RAMADAN_ISHA_MINUTES;
   }
+  return parameters;
+}
 
-  // adhan reads the local year, month and day of its Date.
-  const { year, month, day } = dateParts(date);
-  const localNoon = new Date(year, month - 1, day - daysAheadOfSun(place, year), 12);
-  const coordinates = new Coordinates(latitude, place.coordinates.longitude);
-  const times = new PrayerTimes(coordinates, localNoon, parameters);
-
-  // Stray milliseconds can survive adhan's rounding.
-  return recordOf(TIMES_OF_DAY, (name) => {
-    const minutes = Math.floor(times[name].getTime() / millisecondsInMinute);
-    return new Date(minutes * millisecondsInMinute);
-  });
+function timesAt(latitude: number, date: CivilDate, calculation: Calculation): Times {
+  const { coordinates, timeZone } = calculation.place;
+  const place = { coordinates: { ...coordinates, latitude }, timeZone };
+  return askAdhan(place, date, () => parametersAt(latitude, date, calculation));
 }
 
 /** False too when a time is an Invalid Date. */

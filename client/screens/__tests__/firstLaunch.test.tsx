@@ -41,6 +41,6 @@ test("a start that fails offers a retry", async () => {
   const phone = newPhone();
   const start = jest.fn(() => startOn(phone)).mockRejectedValueOnce(new Error("disk I/O error"));
   await show(start);
-  await press("Tentar de novo");
+  await press("Tentar novamente");
   expect(screen.getByLabelText("Continuar")).toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ test("changing the size and the translation keeps the place", async () => {
 });
 
 test("going to the background saves the place at once", async () => {
-  const phone = await openAt("18:10");
+  const phone = await openAt("18:1");
   await scrollToAyah(20);
   await happen(() => phone.world.setState({ isInFront: false }));
   await killAndReopen(phone);

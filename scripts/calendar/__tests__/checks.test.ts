@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { MOSQUE } from "@/constants/mosque";
 import type { CalendarDay } from "@/types/calendar";
 import { TIMES_OF_DAY, type TimeOfDay } from "@/types/prayer";
-import { toClockTime, toMinutes } from "../minutes";
+import { toClockTime, toMinutes } from "@/domain/clockMinutes";
 import { convert, csvOf, daysFrom, refusalOf, WEEK } from "./office";
 
 const LONDON = { coordinates: { latitude: 51.5, longitude: -0.12 }, timeZone: "Europe/London" };

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import writeExcelFile from "write-excel-file/node";
 import { parseCalendar, validateCalendar } from "@/domain/calendar/parseCalendar";
-import { toClockTime, toMinutes } from "../minutes";
+import { toClockTime, toMinutes } from "@/domain/clockMinutes";
 import { asRefusal, convert, csvOf, openOffice, refusalOf, timesOf, WEEK } from "./office";
 import { PUBLISHED } from "./published";
 import { styledSheets } from "./sheetStyles";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 import { addDays, daysBetween, noonUtc } from "@/domain/civilDate";
-import { toMinutes } from "../minutes";
+import { toMinutes } from "@/domain/clockMinutes";
 import { daysFrom, HEADER, timesOf } from "./office";
 
 const twelveHour = (time: string) => `${Number(time.slice(0, 2)) % 12 || 12}${time.slice(2)}`;

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import writeExcelFile from "write-excel-file/node";
 import type { CalendarDay } from "@/types/calendar";
-import { toMinutes } from "../minutes";
+import { toMinutes } from "@/domain/clockMinutes";
 import { convert, csvOf, daysFrom, HEADER, refusalOf, timesOf, WEEK } from "./office";
 
 const FEBRUARY = daysFrom("2027-02-01", 28);

@@ -1,20 +1,14 @@
-import { minutesInHour } from "date-fns/constants";
 import type { CalendarDay } from "@/types/calendar";
 import { PRAYERS, type Prayer } from "@/types/prayer";
 import type { ClockTime } from "@/types/time";
-import { minutesUntil } from "../minutes";
 import { TIME_NAMES } from "../wording";
 import type { DayProblem } from "./types";
 
 const ENDS_AT = { fajr: "sunrise", dhuhr: "asr", asr: "maghrib", maghrib: "isha" } as const;
-const MAX_HOURS_AFTER_ISHA = 4;
 
 function faultOfIqama(day: CalendarDay, prayer: Prayer, iqama: ClockTime): string | undefined {
-  if (prayer === "isha") {
-    return minutesUntil(day.isha, iqama) > MAX_HOURS_AFTER_ISHA * minutesInHour
-      ? `${iqama} is more than ${MAX_HOURS_AFTER_ISHA} hours after Isha at ${day.isha}`
-      : undefined;
-  }
+  // The app's own validator bounds Isha's.
+  if (prayer === "isha") return undefined;
   const end = ENDS_AT[prayer];
   return iqama < day[end] ? undefined : `${iqama} is not before ${TIME_NAMES[end]} at ${day[end]}`;
 }

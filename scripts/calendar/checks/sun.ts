@@ -8,7 +8,7 @@ import type { CalendarDay } from "@/types/calendar";
 import type { Place } from "@/types/place";
 import { TIMES_OF_DAY, type TimeOfDay } from "@/types/prayer";
 import type { CivilDate } from "@/types/time";
-import { toMinutes } from "../minutes";
+import { toMinutes } from "@/domain/clockMinutes";
 import { count, describeDates, TIME_NAMES } from "../wording";
 import type { DayProblem } from "./types";
 

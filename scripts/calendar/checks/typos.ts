@@ -5,7 +5,7 @@ import { instantAt } from "@/domain/zonedTime";
 import type { CalendarDay } from "@/types/calendar";
 import { TIMES_OF_DAY, type TimeOfDay } from "@/types/prayer";
 import type { CivilDate } from "@/types/time";
-import { toMinutes } from "../minutes";
+import { toMinutes } from "@/domain/clockMinutes";
 import type { DayProblem } from "./types";
 
 const MAX_MINUTES_FROM_NEIGHBOURS = 10;

@@ -1,7 +1,7 @@
 import { minutesInHour } from "date-fns/constants";
 import type { TimeOfDay } from "@/types/prayer";
 import type { ClockTime } from "@/types/time";
-import { toClockTime } from "../minutes";
+import { toClockTime } from "@/domain/clockMinutes";
 import { cellProblem } from "./cells";
 import { NOON, parseTime } from "./timeText";
 import type { Cell } from "./types";

@@ -1,7 +1,7 @@
 import { minutesInHour } from "date-fns/constants";
 import type { Prayer } from "@/types/prayer";
 import type { ClockTime } from "@/types/time";
-import { minutesUntil, toClockTime, toMinutes } from "../minutes";
+import { minutesAhead, toClockTime, toMinutes } from "@/domain/clockMinutes";
 import { cellProblem, isDash } from "./cells";
 import { readClockTimes } from "./clock";
 import type { Cell, Row } from "./types";
@@ -17,7 +17,7 @@ function couldBeAnHour(cell: Cell, prayer: Prayer, beginnings: Beginnings): bool
   const usualWait = prayer === "maghrib" ? 15 : 120;
   if (!begins || hour === 0 || hour > 23) return false;
   return (hour <= 12 ? [hour, hour + 12] : [hour]).some(
-    (reading) => minutesUntil(begins, toClockTime(reading * minutesInHour)) <= usualWait,
+    (reading) => minutesAhead(begins, toClockTime(reading * minutesInHour)) <= usualWait,
   );
 }
 

@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from "date-fns/constants";
 import readExcelFile, { type CellValue } from "read-excel-file/node";
-import { messageOf } from "../../content/runCommand";
+import { messageOf } from "../../runCommand";
 import { Refusal } from "../refusal";
 
 /** Excel keeps a bare time on its day zero, in 1899 or 1904. */

@@ -39,7 +39,7 @@ export const recitation = {
       none: "Transferir {{name}}",
       downloading: "Cancelar {{name}}",
       done: "Apagar {{name}}",
-      failed: "Tentar de novo {{name}}",
+      failed: "Tentar novamente {{name}}",
     },
     waiting: "Em espera",
     failed: "Incompleta",

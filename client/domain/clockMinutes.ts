@@ -12,6 +12,6 @@ export function toClockTime(minutes: number): ClockTime {
 }
 
 /** How long until the clock next reads `to`, past midnight if need be. */
-export function minutesUntil(from: ClockTime, to: ClockTime): number {
+export function minutesAhead(from: ClockTime, to: ClockTime): number {
   return (toMinutes(to) - toMinutes(from) + minutesInDay) % minutesInDay;
 }
