@@ -3,7 +3,7 @@ import { dirname } from "node:path";
 
 /** A run that is cut short leaves the old file whole. */
 export async function writeAtomically(path: string, contents: string | Buffer): Promise<void> {
-  const draft = `${path}.${process.pid}.part`;
+  const draft = `${path}.part`;
   await mkdir(dirname(path), { recursive: true });
   try {
     await writeFile(draft, contents, { flush: true });

@@ -32,7 +32,8 @@ afterAll(output.remove);
 
 describe.each(["android", "ios"])("the %s bundle", (platform) => {
   test("holds nothing of the project but client/ and assets/", () => {
-    const sources: string[] = readJson(new RegExp(`${platform}.*\\.map$`)).sources;
+    const { sections } = readJson(new RegExp(`${platform}.*\\.map$`));
+    const sources: string[] = sections.flatMap(({ map }: any) => map.sources);
     const own = sources.filter((path) => path.startsWith("/") && !path.includes("node_modules"));
     expect(new Set(own.map((path) => path.split("/")[1]))).toEqual(new Set(["client", "assets"]));
   });

@@ -94,7 +94,7 @@ test("iOS prompts only for location while in use", () => {
 
 test("iOS runs audio and the refresh task in the background", () => {
   const [modes] = read(`${IOS}/Info.plist`).match(/UIBackgroundModes.*?<\/array>/s)!;
-  expect(modes.match(/(?<=<string>)\w+/g)?.sort()).toEqual(["audio", "processing"]);
+  expect(modes.match(/(?<=<string>)\w+/g)?.sort()).toEqual(["audio", "fetch", "processing"]);
 });
 
 test("iOS bundles each sound and its clip", () => {
