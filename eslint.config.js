@@ -52,6 +52,11 @@ module.exports = defineConfig([
     rules: { "import/no-restricted-paths": ["error", { zones }], "no-console": "error" },
   },
   {
+    // React Navigation loads a screen lazily through `require`.
+    files: ["client/navigation/**"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
     files: ["client/{domain,services,stores}/**"],
     ignores: TESTS,
     rules: {

@@ -1,65 +1,84 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, type RefObject } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from "react";
 import type { AyahRow } from "@/types/quran";
 import { useReducedMotion } from "./useReducedMotion";
 
 /** How long the list goes on adjusting itself after it has been placed. */
-const SETTLING_MS = 500;
+const SETTLING_MS = 300;
 /** With less than this of an ayah left on screen, the reader is at the next. */
 const SLIVER = 56;
 
 interface AyahScroll {
-  listProps: Pick<FlashListProps<AyahRow>, "onLoad" | "onScroll" | "onScrollBeginDrag"> & {
+  listProps: Pick<FlashListProps<AyahRow>, "data" | "onLoad" | "onScroll" | "onScrollBeginDrag"> & {
     ref: RefObject<FlashListRef<AyahRow> | null>;
   };
-  /** Ayah 0 is the surah's heading. */
-  scrollTo(ayah: number): Promise<void>;
+  scrollTo(ayah: number): void;
 }
 
-function topAyah(list: FlashListRef<AyahRow>, offset: number): number {
+function isAtTop(list: FlashListRef<AyahRow>, index: number): boolean {
+  return Math.abs((list.getLayout(index)?.y ?? 0) - list.getAbsoluteLastScrollOffset()) < 1;
+}
+
+function topAyah(list: FlashListRef<AyahRow>, offset: number): AyahRow | undefined {
   const index = Math.max(0, list.getFirstVisibleIndex());
   const { y = 0, height = 0 } = list.getLayout(index) ?? {};
-  const isSliver = list.getFirstItemOffset() + y + height - offset < SLIVER;
-  return isSliver ? index + 2 : index + 1;
+  return list.props.data?.[y + height - offset < SLIVER ? index + 1 : index];
 }
 
 /**
- * Tells the user's scrolling from the list's own, so that restoring a place never overwrites it.
- * Drag events alone would miss a screen reader, a keyboard or a mouse wheel.
+ * Opens a list at an ayah, and tells the user's scrolling from the list's own, so that restoring a
+ * place never overwrites it. Drag events alone would miss a screen reader or a mouse wheel.
  */
-export function useAyahScroll(onUserScroll: (ayah: number) => void): AyahScroll {
+export function useAyahScroll(
+  ayahs: AyahRow[],
+  initialAyah: number,
+  onUserScroll: (ayah: number) => void,
+): AyahScroll {
   const list = useRef<FlashListRef<AyahRow>>(null);
-  const isMovingItself = useRef(true);
+  /** The ayah that the list is taking itself to. Null while the user is in charge. */
+  const destination = useRef<number | null>(initialAyah);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const animated = !useReducedMotion();
+  const isMotionReduced = useReducedMotion();
 
-  useEffect(() => () => clearTimeout(settling.current), []);
-
-  const settle = useCallback(() => {
-    clearTimeout(settling.current);
-    settling.current = setTimeout(() => (isMovingItself.current = false), SETTLING_MS);
-  }, []);
-
-  const scrollTo = useCallback(
-    async (ayah: number) => {
-      clearTimeout(settling.current);
-      isMovingItself.current = true;
-      if (ayah === 0) list.current?.scrollToTop({ animated });
-      else await list.current?.scrollToIndex({ index: ayah - 1, animated });
-      settle();
-    },
-    [animated, settle],
+  // FlashList's initialScrollIndex goes by estimated heights and can land on another ayah. So the
+  // list opens without the earlier ayahs, which are added above once it is laid out.
+  const [openedAt] = useState(initialAyah);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const data = useMemo(
+    () => (isLaidOut ? ayahs : ayahs.slice(openedAt - 1)),
+    [ayahs, isLaidOut, openedAt],
   );
 
+  const move = useCallback(async (ayah: number, animated: boolean) => {
+    clearTimeout(settling.current);
+    destination.current = ayah;
+    const index = Math.max(0, ayah - 1);
+    await list.current?.scrollToIndex({ index, animated });
+    // Rows measured on the way may have moved it.
+    if (destination.current === ayah && list.current && !isAtTop(list.current, index)) {
+      await list.current.scrollToIndex({ index, animated });
+    }
+    if (destination.current !== ayah) return;
+    clearTimeout(settling.current);
+    settling.current = setTimeout(() => (destination.current = null), SETTLING_MS);
+  }, []);
+
+  useEffect(() => {
+    if (isLaidOut) void move(openedAt, false);
+    return () => clearTimeout(settling.current);
+  }, [isLaidOut, move, openedAt]);
+
   return {
-    scrollTo,
+    scrollTo: useCallback((ayah) => void move(ayah, !isMotionReduced), [isMotionReduced, move]),
     listProps: {
       ref: list,
-      onLoad: settle,
-      onScrollBeginDrag: () => (isMovingItself.current = false),
+      data,
+      onLoad: () => setIsLaidOut(true),
+      onScrollBeginDrag: () => (destination.current = null),
       onScroll({ nativeEvent }) {
-        if (isMovingItself.current || !list.current) return;
-        onUserScroll(topAyah(list.current, nativeEvent.contentOffset.y));
+        if (destination.current !== null || !list.current) return;
+        const ayah = topAyah(list.current, nativeEvent.contentOffset.y);
+        if (ayah) onUserScroll(ayah.number);
       },
     },
   };

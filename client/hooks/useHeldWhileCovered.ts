@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
-/** The value as it was when another screen covered this one. A covered list can't lay itself out. */
+/** The value as it was when another screen covered this one. */
 export function useHeldWhileCovered<Value>(value: Value): Value {
   const isFocused = useIsFocused();
   const [held, setHeld] = useState(value);

@@ -2,23 +2,12 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useSetting } from "@/hooks/useSetting";
-import { AboutScreen } from "@/screens/AboutScreen";
-import { AlertSettingsScreen } from "@/screens/AlertSettingsScreen";
-import { DhikrListScreen } from "@/screens/DhikrListScreen";
-import { DownloadsScreen } from "@/screens/DownloadsScreen";
-import { FirstLaunchScreen } from "@/screens/FirstLaunchScreen";
-import { HijriMonthScreen } from "@/screens/HijriMonthScreen";
-import { MonthTimetableScreen } from "@/screens/MonthTimetableScreen";
-import { PrayerSettingsScreen } from "@/screens/PrayerSettingsScreen";
-import { PrivacyScreen } from "@/screens/PrivacyScreen";
-import { QuranSettingsScreen } from "@/screens/QuranSettingsScreen";
-import { ReaderScreen } from "@/screens/ReaderScreen";
 import type { StackRoutes } from "@/types/navigation";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-// With Metro's inline requires, `getComponent` leaves a screen's code unread until it is opened.
+// `getComponent` leaves a screen's code unread until it is opened.
 export function Screens(): ReactElement {
   const isOnboarded = useSetting("onboarded");
   const animation = useReducedMotion() ? "fade" : "default";
@@ -27,19 +16,52 @@ export function Screens(): ReactElement {
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="PrayerSettings" getComponent={() => PrayerSettingsScreen} />
-          <Stack.Screen name="AlertSettings" getComponent={() => AlertSettingsScreen} />
-          <Stack.Screen name="MonthTimetable" getComponent={() => MonthTimetableScreen} />
-          <Stack.Screen name="HijriMonth" getComponent={() => HijriMonthScreen} />
-          <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
-          <Stack.Screen name="QuranSettings" getComponent={() => QuranSettingsScreen} />
-          <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
-          <Stack.Screen name="DhikrList" getComponent={() => DhikrListScreen} />
-          <Stack.Screen name="About" getComponent={() => AboutScreen} />
-          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+          <Stack.Screen
+            name="PrayerSettings"
+            getComponent={() => require("@/screens/PrayerSettingsScreen").PrayerSettingsScreen}
+          />
+          <Stack.Screen
+            name="AlertSettings"
+            getComponent={() => require("@/screens/AlertSettingsScreen").AlertSettingsScreen}
+          />
+          <Stack.Screen
+            name="MonthTimetable"
+            getComponent={() => require("@/screens/MonthTimetableScreen").MonthTimetableScreen}
+          />
+          <Stack.Screen
+            name="HijriMonth"
+            getComponent={() => require("@/screens/HijriMonthScreen").HijriMonthScreen}
+          />
+          <Stack.Screen
+            name="Reader"
+            getComponent={() => require("@/screens/ReaderScreen").ReaderScreen}
+          />
+          <Stack.Screen
+            name="QuranSettings"
+            getComponent={() => require("@/screens/QuranSettingsScreen").QuranSettingsScreen}
+          />
+          <Stack.Screen
+            name="Downloads"
+            getComponent={() => require("@/screens/DownloadsScreen").DownloadsScreen}
+          />
+          <Stack.Screen
+            name="DhikrList"
+            getComponent={() => require("@/screens/DhikrListScreen").DhikrListScreen}
+          />
+          <Stack.Screen
+            name="About"
+            getComponent={() => require("@/screens/AboutScreen").AboutScreen}
+          />
+          <Stack.Screen
+            name="Privacy"
+            getComponent={() => require("@/screens/PrivacyScreen").PrivacyScreen}
+          />
         </>
       ) : (
-        <Stack.Screen name="FirstLaunch" getComponent={() => FirstLaunchScreen} />
+        <Stack.Screen
+          name="FirstLaunch"
+          getComponent={() => require("@/screens/FirstLaunchScreen").FirstLaunchScreen}
+        />
       )}
     </Stack.Navigator>
   );

@@ -1,10 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { AdhkarScreen } from "@/screens/AdhkarScreen";
-import { MoreScreen } from "@/screens/MoreScreen";
 import { PrayerScreen } from "@/screens/PrayerScreen";
-import { QiblaScreen } from "@/screens/QiblaScreen";
-import { QuranIndexScreen } from "@/screens/QuranIndexScreen";
 import type { TabRoutes } from "@/types/navigation";
 import { TabBar } from "./TabBar";
 
@@ -14,10 +10,16 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Prayer" component={PrayerScreen} />
-      <Tab.Screen name="Quran" getComponent={() => QuranIndexScreen} />
-      <Tab.Screen name="Qibla" getComponent={() => QiblaScreen} />
-      <Tab.Screen name="Adhkar" getComponent={() => AdhkarScreen} />
-      <Tab.Screen name="More" getComponent={() => MoreScreen} />
+      <Tab.Screen
+        name="Quran"
+        getComponent={() => require("@/screens/QuranIndexScreen").QuranIndexScreen}
+      />
+      <Tab.Screen name="Qibla" getComponent={() => require("@/screens/QiblaScreen").QiblaScreen} />
+      <Tab.Screen
+        name="Adhkar"
+        getComponent={() => require("@/screens/AdhkarScreen").AdhkarScreen}
+      />
+      <Tab.Screen name="More" getComponent={() => require("@/screens/MoreScreen").MoreScreen} />
     </Tab.Navigator>
   );
 }

@@ -23,6 +23,7 @@ function Reader({ navigation, route }: ScreenProps<"Reader">): ReactElement {
   const { t } = useTranslation();
   const { device, player, quran } = useRuntime();
   const { surah } = route.params;
+  // The list is laid out again once, on return from the settings, and not at each change.
   const edition = useHeldWhileCovered(useEdition());
   const fontSize = useHeldWhileCovered(useQuranChoice("fontSize"));
   const { ayah, moveTo } = useReadingPlace(route.params);

@@ -67,3 +67,13 @@ body {
   margin: 0;
   font-size: 12px;
 }
+
+/* As on a phone, a covered screen keeps its layout, and so its lists keep their place. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+/* A phone leaves it to the list to hold its place as rows are added. */
+* {
+  overflow-anchor: none;
+}

@@ -84,10 +84,15 @@ test("Arabic flips the layout without a reload", async () => {
   expect((await control(page, "الصلاة").boundingBox())!.x).toBeGreaterThan(290);
 });
 
-test("the reader opens exactly at 2:282", async () => {
+test.each([
+  [2, 282],
+  [7, 200],
+  [26, 150],
+])("the reader opens exactly at %i:%i", async (surah, ayah) => {
   await open(ENGLISH);
-  await openReference("2:282");
-  await eventually(() => distanceFromTop(282)).toBeLessThan(3);
+  await openReference(`${surah}:${ayah}`);
+  await page.waitForTimeout(STILL_MS);
+  await eventually(() => distanceFromTop(ayah)).toBeLessThan(3);
 });
 
 test("a place that was scrolled to survives a reload", async () => {

@@ -33,7 +33,6 @@ export function AyahList({ passage, fontSize, initialAyah, onMove }: AyahListPro
   const language = useSetting("language");
   const { surah } = passage;
   const bookmarks = useSurahBookmarks(surah);
-  const [initialIndex] = useState(initialAyah > 1 ? initialAyah - 1 : undefined);
   const [tap, setTap] = useState<AyahTap>();
   const [dockHeight, setDockHeight] = useState(0);
   const [hasWandered, setHasWandered] = useState(false);
@@ -43,10 +42,10 @@ export function AyahList({ passage, fontSize, initialAyah, onMove }: AyahListPro
   if (recited === null && hasWandered) setHasWandered(false);
   const followed = hasWandered || tap ? null : recited;
 
-  const { listProps, scrollTo } = useAyahScroll((ayah) => {
+  const { listProps, scrollTo } = useAyahScroll(passage.ayahs, initialAyah, (ayah) => {
     if (!navigation.isFocused()) return;
     setHasWandered(recited !== null);
-    onMove(Math.min(ayah, passage.ayahs.length));
+    onMove(ayah);
   });
 
   useEffect(() => {
@@ -61,20 +60,20 @@ export function AyahList({ passage, fontSize, initialAyah, onMove }: AyahListPro
       <FlashList
         {...listProps}
         testID="ayahs"
-        data={passage.ayahs}
-        initialScrollIndex={initialIndex}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item }) => (
-          <AyahBlock
-            passage={passage}
-            ayah={item}
-            fontSize={fontSize}
-            isBookmarked={bookmarks.has(item.number)}
-            isSelected={item === tap?.ayah}
-            onTap={setTap}
-          />
+          <>
+            {item.number === 1 && <SurahHeading passage={passage} fontSize={fontSize} />}
+            <AyahBlock
+              passage={passage}
+              ayah={item}
+              fontSize={fontSize}
+              isBookmarked={bookmarks.has(item.number)}
+              isSelected={item === tap?.ayah}
+              onTap={setTap}
+            />
+          </>
         )}
-        ListHeaderComponent={<SurahHeading passage={passage} fontSize={fontSize} />}
         ListFooterComponent={
           <View style={[styles.footer, { marginBottom: dockHeight }]}>
             {surah < SURAHS.length && (
