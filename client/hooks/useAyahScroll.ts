@@ -69,7 +69,12 @@ export function useAyahScroll(
   }, [isLaidOut, move, openedAt]);
 
   return {
-    scrollTo: useCallback((ayah) => void move(ayah, !isMotionReduced), [isMotionReduced, move]),
+    scrollTo: useCallback(
+      (ayah) => {
+        if (isLaidOut) void move(ayah, !isMotionReduced);
+      },
+      [isLaidOut, isMotionReduced, move],
+    ),
     listProps: {
       ref: list,
       data,

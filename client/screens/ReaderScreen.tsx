@@ -12,6 +12,7 @@ import { SPACING } from "@/constants/theme";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { surahName } from "@/domain/quran/names";
 import { useHeldWhileCovered } from "@/hooks/useHeldWhileCovered";
+import { useListening } from "@/hooks/useListening";
 import { useLoaded } from "@/hooks/useLoaded";
 import { useEdition, useQuranChoice } from "@/hooks/useQuranChoice";
 import { useReadingPlace } from "@/hooks/useReadingPlace";
@@ -32,17 +33,20 @@ function Reader({ navigation, route }: ScreenProps<"Reader">): ReactElement {
   );
   const passage = loaded.status === "ready" ? loaded.value : undefined;
   const row = passage?.ayahs[ayah - 1];
+  const isRecited = useListening((listening) => listening?.surah === surah);
   useWhileVisible(device.system.keepAwake);
 
   return (
     <Screen fill="card">
       <BackHeader title={surahName(surah, useSetting("language"))}>
-        <IconButton
-          icon="play"
-          size={40}
-          label={t("recitation.listen")}
-          onPress={() => player.playFrom({ surah, ayah })}
-        />
+        {!isRecited && (
+          <IconButton
+            icon="play"
+            size={40}
+            label={t("recitation.listen")}
+            onPress={() => player.playFrom({ surah, ayah })}
+          />
+        )}
         <IconButton
           icon="sliders"
           size={40}

@@ -7,11 +7,16 @@ export const PREVIEW_URL = `http://localhost:${PORT}`;
 
 /** Starts the app with the README's own command, and waits for its first bundle. */
 export default async function serve() {
-  const { NODE_ENV: _test, ...env } = process.env;
   const server = spawn("npm", ["run", "dev"], {
     detached: true,
     stdio: ["ignore", "ignore", "inherit"],
-    env: { ...env, PORT, EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+    env: {
+      ...process.env,
+      NODE_ENV: "development",
+      PORT,
+      EXPO_OFFLINE: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+    },
   });
 
   let page: Response | undefined;

@@ -35,9 +35,12 @@ export function AyahList({ passage, fontSize, initialAyah, onMove }: AyahListPro
   const bookmarks = useSurahBookmarks(surah);
   const [tap, setTap] = useState<AyahTap>();
   const [dockHeight, setDockHeight] = useState(0);
-  const [hasWandered, setHasWandered] = useState(false);
   const recited = useListening((listening) =>
     listening?.surah === surah ? listening.ayahs.first : null,
+  );
+  // Opened at a bookmark, say, the list stays there even if this surah is being recited.
+  const [hasWandered, setHasWandered] = useState(
+    recited !== null && Math.max(1, recited) !== initialAyah,
   );
   if (recited === null && hasWandered) setHasWandered(false);
   const followed = hasWandered || tap ? null : recited;

@@ -61,3 +61,9 @@ test("deleting everything asks first", async () => {
   await press("Delete all (0.1 MB)");
   expect(await phone.cache.sizeOf("audio")).toBe(0);
 });
+
+test("opening another ayah of the recited surah stays there", async () => {
+  await listenToAlBaqara();
+  await press("Back", "Juz", "Juz 2", "Back");
+  expect(screen.getByLabelText("Continue reading: Al-Baqarah 2:142")).toBeOnTheScreen();
+});
