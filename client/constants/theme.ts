@@ -11,7 +11,7 @@ export interface Palette {
   textSecondary: string;
   primary: string;
   onPrimary: string;
-  /** About 10% of primary over a card, kept opaque so that its contrast can be tested. */
+  /** A faint wash over a card, kept opaque so that its contrast can be tested. */
   primaryTint: string;
   hero: string;
   heroChip: string;
@@ -117,7 +117,7 @@ const ramadanDark: Palette = {
   inset: "#352B61",
   border: "#3B3169",
   primary: "#FBBF24",
-  primaryTint: "#3B2D43",
+  primaryTint: "#30255F",
   hero: "#231B45",
   heroChip: "#352B61",
   heroAccent: "#FBBF24",

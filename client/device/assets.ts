@@ -3,7 +3,7 @@ import { loadAsync } from "expo-font";
 import type { BundledAssets } from "@/types/assets";
 import { ASSET_MODULES } from "../../assets/generated/modules";
 
-export function assetModule(path: string): number {
+function assetModule(path: string): number {
   const module = ASSET_MODULES[path];
   if (module === undefined) throw new Error(`${path} is not in this build`);
   return module;
