@@ -25,8 +25,8 @@ export function AppText({
       maxFontSizeMultiplier={2}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[tone] },
-        centered && styles.centered,
+        // Left unsaid, iOS aligns left-to-right text by the phone's language, which may be Arabic.
+        { color: colors[tone], textAlign: centered ? "center" : "start" },
         tabular && styles.tabular,
         style,
       ]}
@@ -36,6 +36,5 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  centered: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

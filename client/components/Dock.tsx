@@ -24,14 +24,14 @@ export function Dock({ fill, onHeight, children }: DockProps): ReactElement {
       style={[styles.dock, { paddingBottom: Math.max(bottom, SPACING.md) }]}
     >
       <View aria-hidden style={styles.fade}>
-        <Svg width="100%" height="100%">
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={id} x2="0" y2="1">
               <Stop offset={0} stopColor={color} stopOpacity={0} />
               <Stop offset={0.4} stopColor={color} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${id})`} />
+          <Rect width={100} height={100} fill={`url(#${id})`} />
         </Svg>
       </View>
       {children}

@@ -14,6 +14,8 @@ import { PRAYERS } from "@/types/prayer";
 import { channelIdOf, nameChannels } from "./alertChannels";
 import { alertSoundName } from "./soundFiles";
 
+const VIBRATION_MS = [0, 250, 250, 250];
+
 // iOS turns a date trigger into an interval, so the time is kept in the alert's data.
 const dataSchema = z.object({
   kind: z.enum(ALERT_KINDS),
@@ -39,6 +41,8 @@ function toRequest(alert: ScheduledAlert): Notifications.NotificationRequestInpu
       title,
       body,
       sound: contentSound(sound),
+      // With neither a sound nor a pattern, Android would not even show a banner.
+      vibrate: VIBRATION_MS,
       data: { kind, prayer, fireAt: fireAt.toISOString() },
       priority: Notifications.AndroidNotificationPriority.HIGH,
       interruptionLevel: kind === "closing" ? "active" : "timeSensitive",

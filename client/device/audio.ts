@@ -2,9 +2,10 @@ import { createAudioPlaylist, setAudioModeAsync, type AudioPlaylistStatus } from
 import type { AudioQueue, QueueOptions, QueueStatus } from "@/types/audio";
 
 export function prepareAudio(): Promise<void> {
-  // Lock-screen controls need "doNotMix".
+  // Lock-screen controls need exclusive focus. Plain "doNotMix" would restart other apps' music
+  // at every pause.
   return setAudioModeAsync({
-    interruptionMode: "doNotMix",
+    interruptionMode: "doNotMixPersistent",
     shouldPlayInBackground: true,
     playsInSilentMode: true,
   });
@@ -22,15 +23,17 @@ function phaseOf(status: AudioPlaylistStatus, isAdvancing: boolean): QueueStatus
 export function openQueue({ uris, loops, onStatus }: QueueOptions): AudioQueue {
   const playlist = createAudioPlaylist({ sources: uris, loop: loops ? "all" : "none" });
   let isOnLockScreen = false;
-  let seconds = 0;
+  let previous: AudioPlaylistStatus | undefined;
 
   const subscription = playlist.addListener("playlistStatusUpdate", (status) => {
     // Statuses arrive late. One from before a skip or a removal would point at the wrong file.
     const isOutdated =
       status.trackCount !== playlist.trackCount || status.currentIndex !== playlist.currentIndex;
     if (isOutdated) return;
-    const phase = phaseOf(status, status.playing && status.currentTime > seconds);
-    seconds = status.currentTime;
+    // The buffering flag can stick. If the position has moved on since it was raised, it is stale.
+    const seconds = status.currentTime;
+    const phase = phaseOf(status, previous?.isBuffering === true && seconds > previous.currentTime);
+    previous = status;
     onStatus({ index: status.currentIndex, phase, seconds });
   });
 

@@ -22,9 +22,9 @@ export function createCacheFolder(): CacheFolder {
       try {
         await File.downloadFileAsync(url, file, { idempotent: true, signal, onProgress });
         if (file.size < announcedBytes) throw new Error("The download was cut short");
-        return true;
+        return file.size;
       } catch (error) {
-        if (NOT_ON_SERVER.test(String(error))) return false;
+        if (NOT_ON_SERVER.test(String(error))) return null;
         throw error;
       }
     },

@@ -77,3 +77,9 @@ body {
 * {
   overflow-anchor: none;
 }
+
+/* react-native-web turns "start" into a side by the page's direction, not the view's. */
+[style*="text-align: left"],
+[style*="text-align: right"] {
+  text-align: start !important;
+}

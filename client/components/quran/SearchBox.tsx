@@ -17,7 +17,9 @@ export function SearchBox({
   onChange(text: string): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, direction } = useTheme();
+  // Unlike Text, an input ignores the direction around it, and its sides are the physical ones.
+  const textAlign = direction === "rtl" ? "right" : "left";
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Row
@@ -42,7 +44,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { color: colors.text }]}
+        style={[styles.input, { color: colors.text, textAlign }]}
       />
       {value !== "" && (
         <IconButton

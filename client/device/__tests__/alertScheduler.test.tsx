@@ -147,3 +147,7 @@ test("pending alerts come back with their times", async () => {
     { id: "one", kind: "adhan", prayer: "fajr", fireAt: new Date("2027-01-16T06:19Z") },
   ]);
 });
+
+test("a muted prayer still vibrates", async () => {
+  expect((await requestFor({ sound: "silent" })).content.vibrate).toEqual([0, 250, 250, 250]);
+});

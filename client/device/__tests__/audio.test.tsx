@@ -29,7 +29,7 @@ test.each([
   [{ playing: true, isLoaded: true }, "playing"],
   [{ playing: false, isLoaded: true }, "paused"],
   [{ playing: true, isBuffering: true }, "waiting"],
-  [{ playing: true, isBuffering: true, currentTime: 1 }, "playing"],
+  [{ playing: true, isBuffering: true, currentTime: 1 }, "waiting"],
   [{ didJustFinish: true }, "finished"],
   [{ error: { code: 2001 } }, "failed"],
 ])("the status %j is %s", (status, phase) => {
@@ -49,4 +49,10 @@ test("the lock screen is claimed once, and then only updated", () => {
   for (const title of ["1:1", "1:2"]) queue.showOnLockScreen({ title, artist: "" });
   expect(playlist.setActiveForLockScreen).toHaveBeenCalledTimes(1);
   expect(playlist.updateLockScreenMetadata).toHaveBeenCalledWith({ title: "1:2", artist: "" });
+});
+
+test("a position that moves on under the buffering flag is playing", () => {
+  const { emit, phases } = open();
+  for (const currentTime of [0, 0.5]) emit({ playing: true, isBuffering: true, currentTime });
+  expect(phases).toEqual(["waiting", "playing"]);
 });
