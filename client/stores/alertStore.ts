@@ -13,6 +13,7 @@ import { withText } from "@/services/alertTexts";
 import { rerunWhenFree } from "@/services/queue";
 import type { Allowances, PendingAlert, ScheduledAlert } from "@/types/alerts";
 import { PRAYERS, type Prayer } from "@/types/prayer";
+import { createAdhanLog } from "./adhanLog";
 import type { Core } from "./core";
 import { createPreferenceStore, type PreferenceStore } from "./preferenceStore";
 import { watch, type Store } from "./store";
@@ -50,6 +51,7 @@ export function createAlertStore(core: Core): AlertStore {
     hasFailed: false,
   }));
   const preferences = createPreferenceStore("alerts", alertPreferencesSchema, core);
+  const log = createAdhanLog(core);
   let testAt: Date | undefined;
 
   function nameChannels(): Promise<void> {
@@ -61,14 +63,15 @@ export function createAlertStore(core: Core): AlertStore {
     ]);
   }
 
-  function plan(): ScheduledAlert[] {
+  function plan(now: Date): ScheduledAlert[] {
     const timetable = core.timetable.getState();
     const place = formatPlace(t, timetable, core.mosque.city[settings.getState().language]);
     return planAlerts({
       timetable,
       preferences: preferences.getState(),
       sounds: CATALOG.sounds,
-      now: clock.now(),
+      now,
+      sounded: log.justSounded(now),
       phoneTimeZone: clock.timeZone(),
       testAt,
     }).map((alert) => withText(t, alert, { place, timeZone: timetable.timeZone }));
@@ -78,11 +81,13 @@ export function createAlertStore(core: Core): AlertStore {
     try {
       store.setState({ allowances: await permissions.read() });
       await nameChannels();
-      const outcome = await scheduler.scheduleAll(plan());
+      const now = clock.now();
+      const outcome = await scheduler.scheduleAll(plan(now));
       // Left in place, they would ring with outdated times once the permission came back.
       if (outcome === "denied") await scheduler.cancelAll();
       const pending = (await scheduler.pending()).sort(soonestFirst);
       store.setState({ pending, hasFailed: outcome === "incomplete" });
+      await log.record(pending, now);
     } catch {
       store.setState({ hasFailed: true });
     }

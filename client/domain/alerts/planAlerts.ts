@@ -12,6 +12,8 @@ import { chosenSound, type AlertPreferences } from "./preferences";
 /** iOS keeps only 64. */
 const MAX_PENDING_ALERTS = 63;
 const GUARANTEED_DAYS = 7;
+/** Moved by more than this, as after a flight west, an adhan is worth hearing again. */
+export const SAME_ADHAN_MINUTES = 30;
 const CLOSING_NOTICE_LEAD_MINUTES = 30;
 const DAYTIME = { from: "09:00", until: "18:00" };
 
@@ -21,6 +23,8 @@ export interface AlertInputs {
   sounds: readonly Sound[];
   now: Date;
   phoneTimeZone: string;
+  /** When recent adhans sounded, by id, in epoch milliseconds. */
+  sounded?: Record<string, number>;
   /** When the user wants a test alert. */
   testAt?: Date;
 }
@@ -51,6 +55,12 @@ function comingAdhans({ timetable, preferences, sounds, now }: AlertInputs): Pla
     date = addDays(date, 1);
   }
   return adhans.sort(soonestFirst);
+}
+
+/** A new fix, calendar or offset can move an adhan that has just sounded a little later. */
+function hasSounded({ id, fireAt }: PlannedAlert, { sounded }: AlertInputs): boolean {
+  const soundedAt = sounded?.[id];
+  return soundedAt !== undefined && fireAt <= addMinutes(soundedAt, SAME_ADHAN_MINUTES);
 }
 
 function reminderFor(adhan: PlannedAlert, minutes: number): PlannedAlert {
@@ -92,7 +102,7 @@ function testAlerts({ timetable, preferences, sounds, now, testAt }: AlertInputs
 /** What should be pending now. Room goes to a week of adhans, their reminders, then later adhans. */
 export function planAlerts(inputs: AlertInputs): PlannedAlert[] {
   const { preferences, now, phoneTimeZone } = inputs;
-  const adhans = comingAdhans(inputs);
+  const adhans = comingAdhans(inputs).filter((adhan) => !hasSounded(adhan, inputs));
   // The extra hour keeps the seventh day whole as times drift and clocks change.
   const endOfWeek = addMinutes(now, GUARANTEED_DAYS * minutesInDay + 60);
   const thisWeek = adhans.filter(({ fireAt }) => fireAt <= endOfWeek);

@@ -46,6 +46,17 @@ test("a journey moves the alerts to the new place", async () => {
   });
 });
 
+test.each([
+  ["two minutes later does not sound again", "12:53", "asr"],
+  ["an hour later sounds again", "13:51", "dhuhr"],
+])("an adhan that has sounded and then moves %s", async (_name, dhuhr, next) => {
+  const { phone, settled } = await start();
+  vi.setSystemTime("2027-01-15T12:51:20Z");
+  phone.server.calendar = january({ dhuhr });
+  await (await startOn(phone)).refreshOnOpen();
+  expect((await settled())[0].prayer).toBe(next);
+});
+
 test("a withdrawn permission leaves nothing scheduled", async () => {
   const { phone, runtime, settled } = await start();
   phone.world.setState({ notifications: "denied" });
