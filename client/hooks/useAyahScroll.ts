@@ -56,7 +56,7 @@ export function useAyahScroll(
     await list.current?.scrollToIndex({ index, animated });
     // Rows measured on the way may have moved it.
     if (destination.current === ayah && list.current && !isAtTop(list.current, index)) {
-      await list.current.scrollToIndex({ index, animated });
+      await list.current.scrollToIndex({ index, animated: false });
     }
     if (destination.current !== ayah) return;
     clearTimeout(settling.current);

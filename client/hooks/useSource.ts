@@ -18,12 +18,11 @@ export function useSource(): SourceChoice {
   const { followsPhone } = useTimetable();
   const isAway = useStore(place, ({ location }) => isAwayFrom(mosque, location));
 
+  // A choice made while away lasts for the journey. The saved one is back in effect on return.
   function choose(source: Source): void {
-    if (!isAway) void settings.update({ source });
-    else if (source === "official") void settings.update({ source, keepMosqueTimes: true });
-    // The saved source stays, so that it is back in effect on return.
-    else void settings.update({ keepMosqueTimes: false });
+    void settings.update(isAway ? { keepMosqueTimes: source === "official" } : { source });
   }
 
-  return { source: followsPhone ? "calculated" : saved, isAway, choose };
+  const whileAway = followsPhone ? "calculated" : "official";
+  return { source: isAway ? whileAway : saved, isAway, choose };
 }

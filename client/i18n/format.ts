@@ -12,9 +12,13 @@ export function nameIn(t: TFunction, list: NameList, index: number): string {
   return t(`dates.${list}.${index}`, { defaultValue: "" });
 }
 
+function dayOfMonth(t: TFunction, day: number): string {
+  return day === 1 ? t("dates.firstDay") : String(day);
+}
+
 export function formatDate(t: TFunction, date: CivilDate): string {
   const { year, month, day } = dateParts(date);
-  return t("dates.long", { day, month: nameIn(t, "months", month - 1), year });
+  return t("dates.long", { day: dayOfMonth(t, day), month: nameIn(t, "months", month - 1), year });
 }
 
 export function formatDateWithWeekday(t: TFunction, date: CivilDate): string {
@@ -24,7 +28,7 @@ export function formatDateWithWeekday(t: TFunction, date: CivilDate): string {
 
 export function formatDayAndMonth(t: TFunction, date: CivilDate): string {
   const { month, day } = dateParts(date);
-  return `${day} ${nameIn(t, "shortMonths", month - 1)}`;
+  return `${dayOfMonth(t, day)} ${nameIn(t, "shortMonths", month - 1)}`;
 }
 
 export function formatShortDate(t: TFunction, date: CivilDate): string {

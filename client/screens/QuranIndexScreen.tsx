@@ -3,7 +3,7 @@ import { useDeferredValue, useEffect, useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/IconButton";
 import { NotLoaded } from "@/components/NotLoaded";
-import { BrowseList } from "@/components/quran/BrowseList";
+import { BrowseList, type Section } from "@/components/quran/BrowseList";
 import { SearchBox } from "@/components/quran/SearchBox";
 import { SearchResults } from "@/components/quran/SearchResults";
 import { Screen } from "@/components/Screen";
@@ -18,6 +18,7 @@ export function QuranIndexScreen(): ReactElement {
   const { quran } = useRuntime();
   const edition = useEdition();
   const records = useLoaded(quran.load);
+  const [section, setSection] = useState<Section>("surahs");
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
 
@@ -26,7 +27,11 @@ export function QuranIndexScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (records.status !== "ready") return <NotLoaded subject="quran" loaded={records} />;
-    return query === "" ? <BrowseList /> : <SearchResults query={query} />;
+    return query === "" ? (
+      <BrowseList section={section} onSection={setSection} />
+    ) : (
+      <SearchResults query={query} />
+    );
   }
 
   return (

@@ -67,7 +67,7 @@ function Reader({ navigation, route }: ScreenProps<"Reader">): ReactElement {
           key={fontSize}
           passage={passage}
           fontSize={fontSize}
-          initialAyah={ayah}
+          currentAyah={ayah}
           onMove={moveTo}
         />
       ) : (

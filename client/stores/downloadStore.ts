@@ -31,7 +31,7 @@ export function createDownloadStore(
   enqueue: Enqueue,
 ): DownloadStore {
   const { mediaUrl, i18n, messages, phone } = core;
-  const { cache } = core.device;
+  const { cache, system } = core.device;
   const store = createStore<Downloads>(() => ({}));
   const jobs = new Map<number, AbortController>();
   let running: { surah: number; stopped: Promise<unknown> } | undefined;
@@ -66,7 +66,10 @@ export function createDownloadStore(
       url: audioAddress(mediaUrl, reciter, file),
       path: `${surahDirectory(reciter, surah)}/${file}`,
     }));
-    const onFileSaved = (): void => set(surah, { fraction: ++saved / total });
+    function onFileSaved(size: number): void {
+      const bytes = (store.getState()[surah]?.bytes ?? 0) + size;
+      set(surah, { bytes, fraction: ++saved / total });
+    }
     const problem = await downloadFiles({ cache, files, signal, onFileSaved });
     return problem === "interrupted" && !phone.getState().isConnected ? "offline" : problem;
   }
@@ -100,7 +103,9 @@ export function createDownloadStore(
       });
     }
 
-    await Promise.all(surahs.filter((surah) => !jobs.has(surah)).map(add));
+    // iOS suspends the app, and its downloads, when the screen locks itself.
+    const letSleep = system.keepAwake();
+    await Promise.all(surahs.filter((surah) => !jobs.has(surah)).map(add)).finally(letSleep);
   }
 
   async function remove(surahs: readonly number[]): Promise<void> {

@@ -82,26 +82,31 @@ export function createPlayerStore(core: Core, quran: () => QuranStore): PlayerSt
     });
   }
 
+  /** For changes that need a new queue. A paused recitation stays paused. */
+  function requeue(changes: Partial<Listening>): void {
+    release();
+    update(changes);
+    if (store.getState().listening?.phase !== "paused") resume();
+  }
+
   /** Carries on from the same words when the reciter or the riwaya changes. */
   function followChoices(): void {
     const { listening } = store.getState();
     const { riwaya, reciter } = quran().getState();
     if (!listening || (riwaya === listening.riwaya && reciter === listening.reciter)) return;
 
-    const { surah, repeat, phase } = listening;
+    const { surah, repeat } = listening;
     const span = (ayah: number): AyahRange =>
       quran().library.numbering.span({ riwaya: listening.riwaya, surah, ayah }, riwaya);
     const renumber = (range: AyahRange): AyahRange =>
       range.last === 0 ? range : { first: span(range.first).first, last: span(range.last).last };
 
-    release();
-    update({
+    requeue({
       riwaya,
       reciter,
       ayahs: renumber(listening.ayahs),
       repeat: repeat.mode === "range" ? { ...repeat, range: renumber(repeat.range) } : repeat,
     });
-    if (phase !== "paused") resume();
   }
 
   function resume(): void {
@@ -136,7 +141,8 @@ export function createPlayerStore(core: Core, quran: () => QuranStore): PlayerSt
       if (!listening) return;
       const ayah = listening.ayahs.first;
       const isOutside = repeat.mode === "range" && !includesAyah(repeat.range, Math.max(1, ayah));
-      start(listening.surah, isOutside ? repeat.range.first : ayah, repeat);
+      const from = isOutside ? repeat.range.first : ayah;
+      requeue({ repeat, ayahs: { first: from, last: from } });
     },
   };
 }

@@ -31,7 +31,7 @@ export async function startRuntime(device: Device, config: AppConfig): Promise<R
   const player = createPlayerStore(core, quran);
 
   async function refreshOnOpen(): Promise<void> {
-    // iOS may mount the screens for a background run too.
+    // The screens can mount while the app is behind.
     if (!phone.getState().isInFront) return;
     analytics.track({ name: "app_open", language: settings.getState().language });
     await Promise.all([alerts.reschedule(), calendar.refresh(), place.refresh()]);

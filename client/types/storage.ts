@@ -32,8 +32,8 @@ export interface DownloadOptions {
 }
 
 export interface CacheFolder extends Folder {
-  /** Resolves to false if the server lacks the file. A broken download may leave part of it. */
-  download(url: string, path: string, options: DownloadOptions): Promise<boolean>;
+  /** Resolves to its size, or null if the server lacks it. A broken one may leave a part behind. */
+  download(url: string, path: string, options: DownloadOptions): Promise<number | null>;
   readStart(path: string, length: number): Promise<Uint8Array>;
   move(from: string, to: string): Promise<void>;
   removeDirectory(directory: string): Promise<void>;

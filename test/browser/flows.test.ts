@@ -155,3 +155,22 @@ test("a downloaded surah plays offline", async () => {
   await press(page, "Quran", "Al-Fatiha", "Listen to the recitation");
   await expectText("Al-Fatiha 1:3");
 });
+
+test("the way back to the recitation lands on its ayah", async () => {
+  await open(ENGLISH);
+  await openReference("18:10");
+  await press(page, "Listen to the recitation", "Pause");
+  await page.waitForTimeout(STILL_MS);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 3000);
+  await press(page, "Back to the recitation");
+  await eventually(() => distanceFromTop(10)).toBeLessThan(44);
+});
+
+test("a finished dhikr brings the next into view", async () => {
+  await open(ENGLISH);
+  await press(page, "Adhkar", /^Travel/);
+  const cards = page.getByTestId(/^travel\./);
+  await cards.first().click();
+  await eventually(async () => (await cards.nth(1).boundingBox())!.y).toBeLessThan(160);
+});

@@ -33,7 +33,7 @@ export function createMemoryFolder(
       files.set(path, new Uint8Array(1));
       const bytes = await fetchBytes(url, signal);
       if (bytes) files.set(path, bytes);
-      return bytes !== null;
+      return bytes && bytes.length;
     },
     readStart: async (path, length) => bytesOf(path).slice(0, length),
     async move(from, to) {

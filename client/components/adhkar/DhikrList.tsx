@@ -3,14 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type HostInstance, type ScrollViewInstance } from "react-native";
 import { SPACING } from "@/constants/theme";
 import { useRuntime } from "@/contexts/RuntimeContext";
-import { firstUnfinished } from "@/domain/adhkar/progress";
+import { firstUnfinished, isFinished } from "@/domain/adhkar/progress";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { watch } from "@/stores/store";
 import type { OpenDhikr } from "@/types/adhkar";
 import { ScreenScroll } from "../ScreenScroll";
 import { DhikrCard } from "./DhikrCard";
 
-/** Lets one tap too many fall on the finished card, not on the next. */
-const PAUSE_BEFORE_NEXT_MS = 450;
+/** Counted from the last tap, so that taps too many fall on the finished card and no other. */
+const PAUSE_BEFORE_NEXT_MS = { once: 450, repeated: 1000 };
 
 /** Opens where the reader left off, and moves on as each dhikr is finished. */
 export function DhikrList({ adhkar }: { adhkar: readonly OpenDhikr[] }): ReactElement {
@@ -24,6 +25,16 @@ export function DhikrList({ adhkar }: { adhkar: readonly OpenDhikr[] }): ReactEl
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => () => clearTimeout(pause.current), []);
+
+  useEffect(
+    () =>
+      watch(
+        store,
+        ({ counts }) => adhkar.every(({ id }) => !counts[id]),
+        (wasReset) => wasReset && scroll.current?.scrollTo({ y: 0, animated: false }),
+      ),
+    [adhkar, store],
+  );
 
   function showUnfinished(fromIndex: number, animated: boolean): void {
     const next = firstUnfinished(adhkar.slice(fromIndex), store.getState().counts);
@@ -40,14 +51,13 @@ export function DhikrList({ adhkar }: { adhkar: readonly OpenDhikr[] }): ReactEl
 
   function count(dhikr: OpenDhikr, index: number): void {
     const reachedTarget = store.count(dhikr);
-    if (!reachedTarget) return;
+    const { counts } = store.getState();
     clearTimeout(pause.current);
-    if (firstUnfinished(adhkar, store.getState().counts)) {
-      pause.current = setTimeout(
-        () => showUnfinished(index, !isMotionReduced),
-        PAUSE_BEFORE_NEXT_MS,
-      );
-    } else {
+    if (!isFinished(dhikr, counts)) return;
+    if (firstUnfinished(adhkar, counts)) {
+      const delay = PAUSE_BEFORE_NEXT_MS[dhikr.repeat === 1 ? "once" : "repeated"];
+      pause.current = setTimeout(() => showUnfinished(index, !isMotionReduced), delay);
+    } else if (reachedTarget) {
       messages.show({ text: t("adhkar.finished") });
     }
   }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -22,11 +22,17 @@ const SECTIONS = ["surahs", "juz", "bookmarks"] as const;
 
 type Entry = Surah | Bookmark | AyahReference;
 
-export function BrowseList(): ReactElement {
+export type Section = (typeof SECTIONS)[number];
+
+interface BrowseListProps {
+  section: Section;
+  onSection(section: Section): void;
+}
+
+export function BrowseList({ section, onSection }: BrowseListProps): ReactElement {
   const { t } = useTranslation();
   const { quran } = useRuntime();
   const language = useSetting("language");
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("surahs");
   const entries = {
     surahs: SURAHS,
     juz: quran.library.numbering.juzStarts(useQuranChoice("riwaya")),
@@ -58,7 +64,7 @@ export function BrowseList(): ReactElement {
             options={SECTIONS}
             value={section}
             labelOf={(option) => t(`quran.sections.${option}`)}
-            onChange={(option) => setSection(option)}
+            onChange={onSection}
           />
         </View>
       }

@@ -22,12 +22,12 @@ import { SurahHeading } from "./SurahHeading";
 interface AyahListProps {
   passage: Passage;
   fontSize: number;
-  /** Only its first value counts. */
-  initialAyah: number;
+  /** The list opens here, and from then on reports where it is. */
+  currentAyah: number;
   onMove(ayah: number): void;
 }
 
-export function AyahList({ passage, fontSize, initialAyah, onMove }: AyahListProps): ReactElement {
+export function AyahList({ passage, fontSize, currentAyah, onMove }: AyahListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useSetting("language");
@@ -40,15 +40,15 @@ export function AyahList({ passage, fontSize, initialAyah, onMove }: AyahListPro
   );
   // Opened at a bookmark, say, the list stays there even if this surah is being recited.
   const [hasWandered, setHasWandered] = useState(
-    recited !== null && Math.max(1, recited) !== initialAyah,
+    recited !== null && Math.max(1, recited) !== currentAyah,
   );
   if (recited === null && hasWandered) setHasWandered(false);
   const followed = hasWandered || tap ? null : recited;
 
-  const { listProps, scrollTo } = useAyahScroll(passage.ayahs, initialAyah, (ayah) => {
+  const { listProps, scrollTo } = useAyahScroll(passage.ayahs, currentAyah, (ayah) => {
     if (!navigation.isFocused()) return;
     setHasWandered(recited !== null);
-    onMove(ayah);
+    if (ayah !== currentAyah) onMove(ayah);
   });
 
   useEffect(() => {

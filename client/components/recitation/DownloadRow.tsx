@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -14,12 +14,13 @@ import { ListCard } from "../ListCard";
 import { NumberDisc } from "../NumberDisc";
 import { ProgressBar } from "../ProgressBar";
 import { TitledRow } from "../TitledRow";
+import { DeleteSheet } from "./DeleteSheet";
 
 const BUTTONS = {
-  none: { icon: "download", look: "tinted", action: "download" },
-  downloading: { icon: "x", look: "inset", action: "remove" },
-  done: { icon: "trash-2", look: "muted", action: "remove" },
-  failed: { icon: "rotate-cw", look: "warning", action: "download" },
+  none: { icon: "download", look: "tinted" },
+  downloading: { icon: "x", look: "inset" },
+  done: { icon: "trash-2", look: "muted" },
+  failed: { icon: "rotate-cw", look: "warning" },
 } as const;
 
 interface DownloadRowProps {
@@ -34,7 +35,23 @@ export const DownloadRow = memo(function DownloadRow({
   const { t } = useTranslation();
   const name = surahName(surah, useSetting("language"));
   const { state, bytes, fraction } = useStore(downloads, (all) => all[surah] ?? NOT_DOWNLOADED);
-  const { action, ...button } = BUTTONS[state];
+  const [isConfirming, setIsConfirming] = useState(false);
+  const download = (): void => void downloads.download([surah]);
+  const remove = (): void => void downloads.remove([surah]);
+  const actions = {
+    none: download,
+    downloading: remove,
+    done: () => setIsConfirming(true),
+    failed: download,
+  };
+  const buttonFor = (kind: typeof state): ReactElement => (
+    <IconButton
+      {...BUTTONS[kind]}
+      size={36}
+      label={t(`recitation.downloads.actions.${kind}`, { name })}
+      onPress={actions[kind]}
+    />
+  );
   const subtitles = {
     none: undefined,
     downloading:
@@ -54,12 +71,16 @@ export const DownloadRow = memo(function DownloadRow({
         />
         {state === "downloading" && fraction > 0 && <ProgressBar fraction={fraction} />}
       </View>
-      <IconButton
-        {...button}
-        size={36}
-        label={t(`recitation.downloads.actions.${state}`, { name })}
-        onPress={() => void downloads[action]([surah])}
-      />
+      {state === "failed" && bytes > 0 && buttonFor("done")}
+      {buttonFor(state)}
+      {isConfirming && (
+        <DeleteSheet
+          title={name}
+          bytes={bytes}
+          onDelete={remove}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </ListCard>
   );
 });

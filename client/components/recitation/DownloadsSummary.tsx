@@ -2,7 +2,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { SPACING } from "@/constants/theme";
 import { formatBytes } from "@/i18n/format";
 import { EVERY_SURAH, type DownloadStore } from "@/stores/downloadStore";
 import { AppText } from "../AppText";
@@ -10,7 +9,7 @@ import { Button } from "../Button";
 import { Card } from "../Card";
 import { ProgressBar } from "../ProgressBar";
 import { Row } from "../Row";
-import { Sheet } from "../Sheet";
+import { DeleteSheet } from "./DeleteSheet";
 
 export function DownloadsSummary({
   downloads,
@@ -29,11 +28,6 @@ export function DownloadsSummary({
   const bytes = Object.values(all).reduce((sum, download) => sum + download.bytes, 0);
   const size = formatBytes(t, bytes);
   const deleteLabel = t("recitation.downloads.deleteAll");
-
-  function deleteAll(): void {
-    setIsConfirming(false);
-    void downloads.remove(EVERY_SURAH);
-  }
 
   return (
     <Card>
@@ -81,13 +75,12 @@ export function DownloadsSummary({
         {t("recitation.downloads.mayBeCleared")}
       </AppText>
       {isConfirming && (
-        <Sheet title={deleteLabel} onClose={() => setIsConfirming(false)}>
-          <AppText tone="textSecondary" style={styles.question}>
-            {t("recitation.downloads.confirm", { name: reciterName })}
-          </AppText>
-          <Button look="danger" label={`${deleteLabel} (${size})`} onPress={deleteAll} />
-          <Button look="quiet" label={t("common.cancel")} onPress={() => setIsConfirming(false)} />
-        </Sheet>
+        <DeleteSheet
+          title={`${deleteLabel} · ${reciterName}`}
+          bytes={bytes}
+          onDelete={() => void downloads.remove(EVERY_SURAH)}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </Card>
   );
@@ -95,5 +88,4 @@ export function DownloadsSummary({
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  question: { marginHorizontal: SPACING.xs, marginBottom: SPACING.lg },
 });

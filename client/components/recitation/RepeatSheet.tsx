@@ -27,7 +27,7 @@ export function RepeatSheet({
 
   function apply(next: Repeat): void {
     onClose();
-    player.setRepeat(next);
+    if (next.mode === "range" || next.mode !== repeat.mode) player.setRepeat(next);
   }
 
   return (

@@ -42,8 +42,7 @@ export function isAwayFrom(mosque: Place, location: Coordinates | null): locatio
 }
 
 function placeOf(inputs: TimetableInputs): Place {
-  const keepsMosqueTimes = inputs.source === "official" && inputs.keepMosqueTimes;
-  return isAwayFrom(inputs.mosque, inputs.phoneLocation) && !keepsMosqueTimes
+  return isAwayFrom(inputs.mosque, inputs.phoneLocation) && !inputs.keepMosqueTimes
     ? { coordinates: inputs.phoneLocation, timeZone: inputs.phoneTimeZone }
     : inputs.mosque;
 }
@@ -63,7 +62,9 @@ export function createTimetable(inputs: TimetableInputs): Timetable {
   const { mosque, calendar, method, madhab, offsets } = inputs;
   const place = placeOf(inputs);
   const followsPhone = place !== mosque;
-  const wantsOfficial = inputs.source === "official" && !followsPhone;
+  const wantsOfficial = isAwayFrom(mosque, inputs.phoneLocation)
+    ? inputs.keepMosqueTimes
+    : inputs.source === "official";
   const hijri = createHijriCalendar(inputs.hijriAdjust, calendar?.hijriMonths);
   const calculation = { place, method, madhab, hijri, mosqueCalculation: mosque.calculation };
   // The calendar holds only for the mosque's city.

@@ -19,6 +19,18 @@ const MAX_NAME_LENGTH = 60;
 const WORD_FOR_SURAH = /^(surah?|surata?|sourate|سوره)( |$)/;
 const TRANSLITERATED_ARTICLE = /^[ae](l|[dnrstz]|[dst]h) /;
 
+/** Names and spellings in common use that the mushaf doesn't print. */
+const OTHER_NAMES: Record<number, string[]> = {
+  9: ["براءة"],
+  17: ["Bani Israil"],
+  36: ["ياسين"],
+  55: ["Rehman"],
+  67: ["تبارك", "Tabarak"],
+  78: ["عم", "Amma"],
+  94: ["الانشراح", "Inshirah"],
+  111: ["Lahab"],
+};
+
 let keyedSurahs: { surah: Surah; keys: NameKeys }[] | undefined;
 
 /** Finds surahs by name, meaning, number or reference, closest first. */
@@ -51,12 +63,12 @@ function findByName(name: string): Surah[] {
 function keysOf(surah: Surah): NameKeys {
   const name = fold(surah.name);
   const arabicName = fold(surah.arabicName);
-  const meanings = Object.values(surah.meaning).map(fold);
+  const others = [...Object.values(surah.meaning), ...(OTHER_NAMES[surah.number] ?? [])].map(fold);
   // Ar-Rahman is also typed Rahman and Alrahman.
   const variants = ["", "al"].map((article) => name.replace(TRANSLITERATED_ARTICLE, article));
   return {
     sounds: [name, ...variants].map(soundOf),
-    spellings: [arabicName, ...[arabicName, ...meanings].map(spellingOf)],
+    spellings: [arabicName, ...[arabicName, ...others].map(spellingOf)],
   };
 }
 

@@ -51,3 +51,7 @@ test("numbers take the language's separators", () => {
     formatBytes(getFixedT("fr"), 1_250_000_000),
   ]).toEqual(["15,022", "1,25 Go"]);
 });
+
+test("French writes the first of the month as an ordinal", () => {
+  expect(formatDate(getFixedT("fr"), "2027-03-01")).toBe("1er mars 2027");
+});

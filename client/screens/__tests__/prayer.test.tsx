@@ -79,6 +79,16 @@ test("choosing Official in settings while away keeps the mosque's times", async 
   expect(shownTime("Maghrib")).toBe("17:42");
 });
 
+test("keeping the mosque's times on a journey leaves the source at home alone", async () => {
+  const phone = await openApp();
+  const home = phone.world.getState().coordinates;
+  await press(/^Asr, /, "Calculated", "Back");
+  await leaveAndReturn(phone, () => phone.world.setState({ coordinates: FUNCHAL }));
+  await press("Keep the mosque’s times");
+  await leaveAndReturn(phone, () => phone.world.setState({ coordinates: home }));
+  expect(screen.getByText("Calculated")).toBeOnTheScreen();
+});
+
 test("between adhan and iqama the hero says how long is left", async () => {
   jest.setSystemTime(new Date("2027-01-15T19:05Z"));
   const phone = newPhone();

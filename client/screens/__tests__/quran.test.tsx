@@ -80,7 +80,9 @@ test("reading al-Kahf keeps the place in another surah", async () => {
 test("a glance at a surah's opening keeps the place reached in it", async () => {
   await openAt("2:100");
   await backToIndex();
-  await press("Al-Baqarah", "Back");
+  await press("Al-Baqarah");
+  await scrollToAyah(1);
+  await press("Back");
   expect(screen.getByLabelText("Continue reading: Al-Baqarah 2:100")).toBeOnTheScreen();
 });
 

@@ -54,11 +54,11 @@ test("a failed download offers a retry that completes it", async () => {
   expect(screen.getByText("1 of 114 surahs")).toBeOnTheScreen();
 });
 
-test("deleting everything asks first", async () => {
+test.each(["Delete all", "Delete Al-Fatiha"])("%s asks first", async (button) => {
   const phone = await openApp();
-  await press("Quran", "Downloads", "Download Al-Fatiha", "Delete all");
+  await press("Quran", "Downloads", "Download Al-Fatiha", button);
   expect(await phone.cache.sizeOf("audio")).toBe(7000);
-  await press("Delete all (0.1 MB)");
+  await press("Delete 0.1 MB");
   expect(await phone.cache.sizeOf("audio")).toBe(0);
 });
 

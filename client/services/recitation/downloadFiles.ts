@@ -13,14 +13,14 @@ export interface DownloadJob {
   cache: CacheFolder;
   files: { url: string; path: string }[];
   signal: AbortSignal;
-  onFileSaved(): void;
+  onFileSaved(bytes: number): void;
 }
 
 /** A file gets its real name only once it is whole, so being on disk means being playable. */
 async function downloadFile(
   url: string,
   path: string,
-  { cache, signal }: DownloadJob,
+  { cache, signal, onFileSaved }: DownloadJob,
 ): Promise<AudioProblem | null> {
   const isStorageLow = (): boolean => cache.freeBytes() < RESERVED_BYTES;
   if (isStorageLow()) return "lowStorage";
@@ -36,10 +36,11 @@ async function downloadFile(
   signal.addEventListener("abort", abort);
 
   try {
-    const isOnServer = await cache.download(url, part, { signal: transfer.signal, onActivity });
-    const isAudio = isOnServer && looksLikeMp3(await cache.readStart(part, MP3_SIGNATURE_LENGTH));
-    if (!isAudio) return "unavailable";
+    const bytes = await cache.download(url, part, { signal: transfer.signal, onActivity });
+    if (!bytes) return "unavailable";
+    if (!looksLikeMp3(await cache.readStart(part, MP3_SIGNATURE_LENGTH))) return "unavailable";
     await cache.move(part, path);
+    onFileSaved(bytes);
     return null;
   } catch {
     // A full disk gives only a generic error.
@@ -57,8 +58,7 @@ export async function downloadFiles(job: DownloadJob): Promise<AudioProblem | nu
   await forEachAtOnce(job.files, FILES_AT_ONCE, async ({ url, path }) => {
     if (firstProblem || job.signal.aborted) return;
     const problem = await downloadFile(url, path, job).catch(() => "interrupted" as const);
-    if (problem) firstProblem ??= problem;
-    else job.onFileSaved();
+    firstProblem ??= problem;
   });
   return firstProblem;
 }

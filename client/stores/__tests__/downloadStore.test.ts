@@ -137,3 +137,18 @@ test.each(["list", "download", "readStart", "move", "remove", "sizeOf"] as const
     expect(stateOf(112)).toBe("done");
   },
 );
+
+test("the screen stays awake until the download ends", async () => {
+  const { phone, downloads } = await start();
+  const downloading = downloads.download([112]);
+  expect(phone.system.log.wakeLocks).toBe(1);
+  await downloading;
+  expect(phone.system.log.wakeLocks).toBe(0);
+});
+
+test("the space used grows with each file", async () => {
+  const { downloads, allButOneSaved } = await start(stall);
+  void downloads.download([112]);
+  await allButOneSaved();
+  expect(downloads.getState()[112].bytes).toBe(16_000);
+});

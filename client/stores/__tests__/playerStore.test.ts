@@ -41,6 +41,14 @@ test("a repeating surah starts over from its basmala", async () => {
   expect(await hear(3)).toEqual(["112004", BASMALA, "112001"]);
 });
 
+test("choosing a repeat leaves a paused recitation paused", async () => {
+  const { player, hear } = await startListener();
+  player.playFrom({ surah: 18, ayah: 5 });
+  player.pause();
+  player.setRepeat({ mode: "surah" });
+  expect(await hear(1)).toEqual([]);
+});
+
 test("next moves a repeating ayah on", async () => {
   const { player, hear } = await startListener();
   player.playFrom({ surah: 18, ayah: 5 });

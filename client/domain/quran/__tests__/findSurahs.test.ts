@@ -21,6 +21,8 @@ describe("by name", () => {
     ["18. Al-Kahf", 18],
     ["Yaseen", 36],
     ["Yassine", 36],
+    ["ياسين", 36],
+    ["tabarak", 67],
     ["bakara", 2],
     ["al imran", 3],
     ["arrahman", 55],

@@ -37,7 +37,8 @@ export const recitation: Strings<typeof pt.recitation> = {
     all: "تنزيل الكل",
     cancelAll: "إلغاء الكل",
     deleteAll: "حذف الكل",
-    confirm: "هل تريد حذف كل تلاوات {{name}}؟ يمكنك تنزيلها من جديد.",
+    confirm: "للاستماع دون اتصال ستحتاج إلى التنزيل من جديد.",
+    delete: "حذف {{size}}",
     actions: {
       none: "تنزيل تلاوة {{name}}",
       downloading: "إلغاء تنزيل تلاوة {{name}}",

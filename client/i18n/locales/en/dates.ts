@@ -33,6 +33,7 @@ export const dates: Strings<typeof pt.dates> = {
     "Dhul-Qa’da",
     "Dhul-Hijja",
   ],
+  firstDay: "1",
   long: "{{day}} {{month}} {{year}}",
   withWeekday: "{{weekday}}, {{date}}",
   monthAndYear: "{{month}} {{year}}",

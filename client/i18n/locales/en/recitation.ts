@@ -37,7 +37,8 @@ export const recitation: Strings<typeof pt.recitation> = {
     all: "Download all",
     cancelAll: "Cancel all",
     deleteAll: "Delete all",
-    confirm: "Delete all audio by {{name}}? You can download it again.",
+    confirm: "To listen offline again, you will need to download it again.",
+    delete: "Delete {{size}}",
     actions: {
       none: "Download {{name}}",
       downloading: "Cancel {{name}}",

@@ -46,6 +46,7 @@ export const dates: Strings<typeof pt.dates> = {
     "Dhoul-Qa’da",
     "Dhoul-Hijja",
   ],
+  firstDay: "1er",
   long: "{{day}} {{month}} {{year}}",
   withWeekday: "{{weekday}} {{date}}",
   monthAndYear: "{{month}} {{year}}",

@@ -16,7 +16,7 @@ export const qibla: Strings<typeof pt.qibla> = {
   heading: "Votre cap",
   bearing: "Qibla, depuis le nord vrai",
   distance: "km de la Kaaba",
-  fromNorth: "depuis le nord géographique",
+  fromNorth: "depuis le nord vrai",
   noCompass:
     "Ce téléphone n’a pas de boussole. Mesurez l’angle depuis le nord, dans le sens horaire.",
   nearPole:

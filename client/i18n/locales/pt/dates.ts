@@ -51,6 +51,7 @@ export const dates = {
     "Dhul-Qada",
     "Dhul-Hijja",
   ],
+  firstDay: "1",
   long: "{{day}} de {{month}} de {{year}}",
   withWeekday: "{{weekday}}, {{date}}",
   monthAndYear: "{{month}} de {{year}}",

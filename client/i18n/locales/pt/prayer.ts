@@ -50,7 +50,7 @@ export const prayer = {
   },
   methods: {
     mosque: "O da mesquita",
-    mwl: "Liga Mundial Muçulmana (MWL)",
+    mwl: "Liga Islâmica Mundial (MWL)",
     isna: "América do Norte (ISNA)",
     egyptian: "Autoridade egípcia",
     ummAlQura: "Umm al-Qura",
