@@ -93,7 +93,7 @@ export const TOURS: Record<string, (camera: Camera) => Promise<void>> = {
     await shoot("bookmarks");
     await page.getByRole("searchbox").fill("الكهف");
     await shoot("search");
-    await page.getByRole("searchbox").fill("zzzz zzz");
+    await page.getByRole("searchbox").fill("2:999");
     await shoot("no-results");
   },
 
