@@ -1,21 +1,12 @@
-import { addMinutes } from "date-fns/addMinutes";
 import { MOSQUE } from "@/constants/mosque";
 import { civilDate, datesFrom, daysBetween, FRIDAY, weekdayOf } from "@/domain/civilDate";
-import { createHijriCalendar } from "@/domain/hijri/hijriCalendar";
-import { calculateTimes, type Calculation } from "@/domain/prayer/calculateTimes";
+import { toClockTime, toMinutes } from "@/domain/clockMinutes";
 import { recordOf } from "@/domain/records";
-import { clockTimeIn } from "@/domain/zonedTime";
 import type { CalendarDay, OfficialCalendar } from "@/types/calendar";
-import { PRAYERS, TIMES_OF_DAY } from "@/types/prayer";
+import { PRAYERS } from "@/types/prayer";
 import type { CivilDate, ClockTime } from "@/types/time";
+import { calculatedDay } from "../../scripts/calendar/checks/sun";
 
-const CALCULATION: Calculation = {
-  place: MOSQUE,
-  method: "mosque",
-  madhab: "shafi",
-  mosqueCalculation: MOSQUE.calculation,
-  hijri: createHijriCalendar(0),
-};
 const MINUTES_TO_IQAMA = { fajr: 20, dhuhr: 15, asr: 15, maghrib: 5, isha: 10 };
 
 const SAMPLE_NOTICE = {
@@ -26,18 +17,16 @@ const SAMPLE_NOTICE = {
 };
 
 /** At least so many minutes later, on a round five. */
-function after(time: Date, minutes: number): ClockTime {
-  const rounding = (5 - ((time.getUTCMinutes() + minutes) % 5)) % 5;
-  return clockTimeIn(addMinutes(time, minutes + rounding), MOSQUE.timeZone);
+function after(time: ClockTime, minutes: number): ClockTime {
+  return toClockTime(Math.ceil((toMinutes(time) + minutes) / 5) * 5);
 }
 
 function sampleDay(date: CivilDate): CalendarDay {
-  const { times } = calculateTimes(date, CALCULATION);
+  const day = calculatedDay(date, MOSQUE);
   return {
-    date,
-    ...recordOf(TIMES_OF_DAY, (name) => clockTimeIn(times[name], MOSQUE.timeZone)),
-    iqama: recordOf(PRAYERS, (prayer) => after(times[prayer], MINUTES_TO_IQAMA[prayer])),
-    ...(weekdayOf(date) === FRIDAY && { jumuah: [after(times.dhuhr, 30)] }),
+    ...day,
+    iqama: recordOf(PRAYERS, (prayer) => after(day[prayer], MINUTES_TO_IQAMA[prayer])),
+    ...(weekdayOf(date) === FRIDAY && { jumuah: [after(day.dhuhr, 30)] }),
   };
 }
 

@@ -11,6 +11,7 @@ const BUILD_INPUTS = [
   "client/data/quranPaths.ts",
   "client/domain/quran/fold.ts",
   "client/types/adhkar.ts",
+  "client/types/language.ts",
 ];
 
 export interface BuildOptions {

@@ -2,20 +2,15 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import { toRadians } from "@/domain/qibla/angles";
 import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "../AppText";
 import { Picture } from "../pictures/Picture";
+import { anglesAround, rays } from "../pictures/shapes";
 
 const POINTS = ["north", "east", "south", "west"] as const;
 
 function ticks(everyDegrees: number, innerRadius: number, outerRadius: number): string {
-  return Array.from({ length: 360 / everyDegrees }, (_, index) => {
-    const angle = toRadians(index * everyDegrees);
-    const at = (radius: number): string =>
-      `${(radius * Math.sin(angle)).toFixed(2)} ${(-radius * Math.cos(angle)).toFixed(2)}`;
-    return `M${at(innerRadius)}L${at(outerRadius)}`;
-  }).join("");
+  return rays(0, 0, innerRadius, outerRadius, anglesAround(360 / everyDegrees));
 }
 
 interface DialFaceProps {

@@ -1,5 +1,6 @@
 import { SURAHS } from "@/data/surahs";
 import type { Surah } from "@/types/quran";
+import { lazy } from "../memoize";
 import { fold } from "./fold";
 import { parseQuery, withoutArticles } from "./query";
 
@@ -31,7 +32,7 @@ const OTHER_NAMES: Record<number, string[]> = {
   111: ["Lahab"],
 };
 
-let keyedSurahs: { surah: Surah; keys: NameKeys }[] | undefined;
+const keyedSurahs = lazy(() => SURAHS.map((surah) => ({ surah, keys: keysOf(surah) })));
 
 /** Finds surahs by name, meaning, number or reference, closest first. */
 export function findSurahs(input: string, ayahCount: (surah: number) => number): SurahMatch[] {
@@ -47,10 +48,9 @@ export function findSurahs(input: string, ayahCount: (surah: number) => number):
 }
 
 function findByName(name: string): Surah[] {
-  keyedSurahs ??= SURAHS.map((surah) => ({ surah, keys: keysOf(surah) }));
   const sound = soundOf(name.replace(TRANSLITERATED_ARTICLE, ""));
   const spelling = spellingOf(name);
-  return keyedSurahs
+  return keyedSurahs()
     .map(({ surah, keys }) => ({
       surah,
       score: Math.max(closeness(keys.sounds, sound), closeness(keys.spellings, spelling)),

@@ -1,4 +1,5 @@
 import { QURAN_PATHS } from "@/data/quranPaths";
+import { lazy, memoize } from "@/domain/memoize";
 import type { BundledAssets } from "@/types/assets";
 import type { Riwaya, Translation } from "@/types/quran";
 import type { SurahLine, TranslationLine } from "@/types/quranFiles";
@@ -68,15 +69,11 @@ export function createQuranFiles(assets: BundledAssets): QuranFiles {
 }
 
 function toKeptFile(text: string): KeptFile {
-  let lines: string[] | undefined;
-  const parsed: Record<number, unknown> = {};
-  return {
-    text,
-    surah<Line>(surah: number): Line {
-      lines ??= text.split("\n");
-      const line = lines[surah - 1];
-      if (!line) throw new RangeError(`There is no surah ${surah}.`);
-      return (parsed[surah] ??= JSON.parse(line)) as Line;
-    },
-  };
+  const lines = lazy(() => text.split("\n"));
+  const parseSurah = memoize((surah: number): unknown => {
+    const line = lines()[surah - 1];
+    if (!line) throw new RangeError(`There is no surah ${surah}.`);
+    return JSON.parse(line);
+  });
+  return { text, surah: <Line>(surah: number) => parseSurah(surah) as Line };
 }

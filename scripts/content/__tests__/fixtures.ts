@@ -2,7 +2,8 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { onTestFinished } from "vitest";
-import { inEachLanguage } from "../credits";
+import { recordOf } from "@/domain/records";
+import { LANGUAGES } from "@/types/language";
 import type { RecordingEntry, Source } from "../manifest";
 import { sha256 } from "../sources";
 
@@ -29,6 +30,6 @@ export function silentMp3(seconds: number) {
 }
 
 export function recordingOf(mp3: Buffer, clip = { start: 0.5, end: 1.5 }): RecordingEntry {
-  const title = inEachLanguage(() => "Ours");
+  const title = recordOf(LANGUAGES, () => "Ours");
   return { id: "ours", title, fajrOnly: false, clip, source: sourceOf("adhan/ours.mp3", mp3) };
 }

@@ -1,8 +1,10 @@
+import { recordOf } from "@/domain/records";
+import { LANGUAGES } from "@/types/language";
 import { QURAN_PATHS } from "@/data/quranPaths";
 import { fold } from "@/domain/quran/fold";
 import type { Translation } from "@/types/quran";
 import type { TranslationLine } from "@/types/quranFiles";
-import { inEachLanguage, toCredit } from "../credits";
+import { toCredit } from "../credits";
 import type { TranslationEntry } from "../manifest";
 import { toJsonLines, type Part } from "../output";
 import type { FoundSources } from "../sources";
@@ -22,7 +24,7 @@ export function buildTranslation(
   const { id, translator, commentary = false } = entry;
   const language = id.slice(0, 2);
   // Hermes has no Intl.DisplayNames, so the names are written here.
-  const languageName = inEachLanguage((reader) => nameLanguage(language, reader));
+  const languageName = recordOf(LANGUAGES, (reader) => nameLanguage(language, reader));
   const direction = RIGHT_TO_LEFT_LANGUAGES.includes(language) ? "rtl" : "ltr";
   const lines = bySurah(source.verses).map((verses) => toLine(verses, commentary));
   // A comment on several verses is found at the first of them.
