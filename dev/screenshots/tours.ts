@@ -80,7 +80,10 @@ export const TOURS: Record<string, (camera: Camera) => Promise<void>> = {
     await shoot("reader");
     await press(t("quran.ayah", { number: 1 }));
     await shoot("menu");
-    await press(t("quran.bookmarks.add"), t("quran.settings.title"));
+    await press(t("quran.bookmarks.add"));
+    // This also lets the toast slide past the header, where it could take the next tap.
+    await shoot("bookmarked");
+    await press(t("quran.settings.title"));
     await shoot("settings");
     await press(t("quran.settings.translation"));
     await shoot("translations");
